@@ -1,0 +1,26 @@
+import type { CalendarDate } from './calendar';
+import type { Discount } from './discounts';
+import type { Fund } from './funds/fund';
+import type { Nation } from './profile';
+import type { SubscriptionPrice } from './scan/subscriptionPrices';
+
+export interface University {
+  id: string;
+  name: string;
+  aliases: string[];
+  city: string;
+  /** Null for a university that teaches across the UK. */
+  nation: Nation | null;
+  website: string;
+  moneyHelpUrl: string | null;
+}
+
+/** The read-only facts that ship with the app. An update replaces them whole. */
+export interface Catalogue {
+  version: number;
+  compiledOn: CalendarDate;
+  universities: University[];
+  subscriptionPrices: SubscriptionPrice[];
+  funds: Fund[];
+  discounts: Discount[];
+}

@@ -1,0 +1,57 @@
+import {
+  addDays,
+  atLocalHour,
+  budgetMonth,
+  formatDay,
+  toCalendarDate,
+  type BudgetMonth,
+} from '../calendar';
+import { formatMoney } from '../money';
+import type { Scan } from '../scan/scan';
+import type { Settings } from '../settings';
+import type { LocalNotification } from './notification';
+
+const ALERT_HOUR = 18;
+
+export function budgetAlert(
+  scan: Scan | undefined,
+  settings: Settings,
+  now: Date,
+): LocalNotification | null {
+  if (
+    !settings.alertsEnabled ||
+    !scan ||
+    scan.shortfall >= settings.alertThreshold
+  ) {
+    return null;
+  }
+  return {
+    id: 'budget',
+    fireAt: nextAlertTime(settings, now).getTime(),
+    title: 'Your month is nearly over',
+    body: projection(scan),
+    target: { kind: 'result' },
+  };
+}
+
+function projection(scan: Scan): string {
+  const balance =
+    scan.shortfall < 0
+      ? `${formatMoney(-scan.shortfall)} short`
+      : `with ${formatMoney(scan.shortfall)} left`;
+  return `Going by your scan on ${formatDay(scan.scannedOn)}, you may end the month ${balance}.`;
+}
+
+function nextAlertTime(settings: Settings, now: Date): Date {
+  const thisMonth = budgetMonth(toCalendarDate(now), settings.monthStartDay);
+  const nextMonth = budgetMonth(
+    addDays(thisMonth.end, 1),
+    settings.monthStartDay,
+  );
+  const thisMonthsTime = alertTime(thisMonth, settings);
+  return thisMonthsTime > now ? thisMonthsTime : alertTime(nextMonth, settings);
+}
+
+function alertTime(month: BudgetMonth, settings: Settings): Date {
+  return atLocalHour(addDays(month.end, -settings.alertOffsetDays), ALERT_HOUR);
+}

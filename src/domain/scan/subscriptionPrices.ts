@@ -1,0 +1,53 @@
+import type { Pence } from '../money';
+import { search, searchKey } from '../search';
+
+export interface SubscriptionPrice {
+  catalogId: string;
+  name: string;
+  aliases: string[];
+  /** Services share a category only when one can replace another. */
+  category: string;
+  standardMonthly: Pence | null;
+  /** 0 means free. Null means that no student price is known. */
+  studentMonthly: Pence | null;
+  studentPlanUrl: string | null;
+  /** The sources are weak, so no price is filled in and a saving reads "about". */
+  approximate: boolean;
+  /** Offered as a one-tap choice in the scan. */
+  common: boolean;
+}
+
+export function priceById(
+  prices: readonly SubscriptionPrice[],
+  catalogId: string | null,
+): SubscriptionPrice | undefined {
+  return prices.find(price => price.catalogId === catalogId);
+}
+
+function namesOf(price: SubscriptionPrice): string[] {
+  return [price.name, ...price.aliases];
+}
+
+/** Typing "spotify" means the same service as picking "Spotify Premium". */
+export function priceByName(
+  prices: readonly SubscriptionPrice[],
+  name: string,
+): SubscriptionPrice | undefined {
+  const key = searchKey(name);
+  return prices.find(price => namesOf(price).map(searchKey).includes(key));
+}
+
+/** A few services that a half-typed name could be. */
+export function suggestionsFor(
+  prices: readonly SubscriptionPrice[],
+  name: string,
+): SubscriptionPrice[] {
+  if (searchKey(name).length < 2 || priceByName(prices, name)?.name === name) {
+    return [];
+  }
+  return search(prices, name, namesOf).slice(0, 4);
+}
+
+export function suggestedPrice(price: SubscriptionPrice): Pence | null {
+  return price.approximate ? null : price.standardMonthly;
+}
