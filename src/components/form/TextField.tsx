@@ -1,0 +1,82 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useController, useFormContext } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import type { Verdict } from '../../domain/validation';
+import { Labelled } from '../Labelled';
+import { Row } from '../Row';
+import { TextBox, type TextBoxProps } from '../TextBox';
+
+export interface TextFieldProps extends TextBoxProps {
+  /** The field's path in the surrounding form. */
+  name: string;
+  check: (typed: string) => Verdict;
+  hint?: string;
+  /** The field that the keyboard's next key moves to. */
+  next?: string;
+  /** A control that belongs with the field. It drops below when there is no room. */
+  beside?: ReactNode;
+}
+
+export function TextField({
+  name,
+  check,
+  hint,
+  next,
+  beside,
+  ...box
+}: TextFieldProps): ReactElement {
+  const { setFocus, trigger } = useFormContext();
+  const { field, fieldState } = useController({
+    name,
+    rules: { validate: typed => check(typed) },
+  });
+
+  function change(typed: string): void {
+    field.onChange(typed);
+    if (fieldState.invalid) {
+      trigger(name);
+    }
+  }
+
+  return (
+    <Labelled label={box.label} hint={hint} error={fieldState.error?.message}>
+      <Row wrap>
+        <View style={styles.box}>
+          <TextBox
+            ref={field.ref}
+            value={field.value}
+            onChangeText={change}
+            invalid={fieldState.invalid}
+            accessibilityHint={fieldState.error?.message ?? hint}
+            {...returnKey(
+              box.multiline,
+              next === undefined ? undefined : () => setFocus(next),
+            )}
+            {...box}
+          />
+        </View>
+        {beside !== undefined && <View style={styles.beside}>{beside}</View>}
+      </Row>
+    </Labelled>
+  );
+}
+
+// iOS adds a return key to its number pads only when one is named.
+function returnKey(
+  multiline: boolean | undefined,
+  focusNext: (() => void) | undefined,
+): Partial<TextBoxProps> {
+  if (focusNext) {
+    return {
+      returnKeyType: 'next',
+      submitBehavior: 'submit',
+      onSubmitEditing: focusNext,
+    };
+  }
+  return multiline ? {} : { returnKeyType: 'done' };
+}
+
+const styles = StyleSheet.create({
+  box: { flexGrow: 3, flexBasis: 104 },
+  beside: { flexGrow: 1, maxWidth: '100%' },
+});

@@ -1,0 +1,5 @@
+import { useDispatch, useSelector } from 'react-redux';
+import type { Dispatch, State } from '../context/store';
+
+export const useStoreDispatch = useDispatch.withTypes<Dispatch>();
+export const useStoreSelector = useSelector.withTypes<State>();
