@@ -1,0 +1,86 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { useReducedMotion } from '../context/MotionContext';
+import { ProfileSetupScreen } from '../screens/onboarding/ProfileSetupScreen';
+import { WelcomeScreen } from '../screens/onboarding/WelcomeScreen';
+import { SubscriptionAuditScreen } from '../screens/audit/SubscriptionAuditScreen';
+import { ScanHistoryScreen } from '../screens/history/ScanHistoryScreen';
+import { MakeItLastScreen } from '../screens/makeItLast/MakeItLastScreen';
+import { RecoveryScreen } from '../screens/recovery/RecoveryScreen';
+import { ScanResultScreen } from '../screens/result/ScanResultScreen';
+import { ScanScreen } from '../screens/scan/ScanScreen';
+import { HEADER_OPTIONS, screenLayout } from './chrome';
+import type { StackRoutes } from './routes';
+import { Tabs } from './Tabs';
+
+const { Navigator, Screen } = createNativeStackNavigator<StackRoutes>();
+
+interface Props {
+  firstRoute: keyof StackRoutes;
+}
+
+export function Stack({ firstRoute }: Props): ReactElement {
+  const reducedMotion = useReducedMotion();
+  return (
+    <Navigator
+      initialRouteName={firstRoute}
+      screenLayout={screenLayout}
+      screenOptions={{
+        ...HEADER_OPTIONS,
+        headerBackButtonDisplayMode: 'minimal',
+        headerBackButtonMenuEnabled: false,
+        animation: reducedMotion ? 'none' : 'default',
+      }}
+    >
+      <Screen
+        name="Welcome"
+        component={WelcomeScreen}
+        options={{ title: 'Termpenny' }}
+      />
+      <Screen
+        name="ProfileSetup"
+        component={ProfileSetupScreen}
+        options={{ title: 'About you' }}
+      />
+      <Screen
+        name="Recovery"
+        component={RecoveryScreen}
+        options={{ title: 'Termpenny' }}
+      />
+      <Screen
+        name="Tabs"
+        component={Tabs}
+        options={{ title: 'Termpenny', headerShown: false }}
+      />
+      <Screen
+        name="Scan"
+        component={ScanScreen}
+        options={{
+          title: 'Scan',
+          headerBackVisible: false,
+          headerLeft: () => null,
+        }}
+      />
+      <Screen
+        name="ScanResult"
+        component={ScanResultScreen}
+        options={{ title: 'Your result' }}
+      />
+      <Screen
+        name="ScanHistory"
+        component={ScanHistoryScreen}
+        options={{ title: 'Scan history' }}
+      />
+      <Screen
+        name="SubscriptionAudit"
+        component={SubscriptionAuditScreen}
+        options={{ title: 'Subscription audit' }}
+      />
+      <Screen
+        name="MakeItLast"
+        component={MakeItLastScreen}
+        options={{ title: 'Make it last' }}
+      />
+    </Navigator>
+  );
+}

@@ -1,0 +1,109 @@
+import type { ReactElement } from 'react';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { FigureRow } from '../../components/FigureRow';
+import { LinkButton } from '../../components/LinkButton';
+import { SwitchRow } from '../../components/SwitchRow';
+import { changeSubscription } from '../../context/scansSlice';
+import { useServices } from '../../context/ServicesContext';
+import { formatEstimate, formatMoney } from '../../domain/money';
+import { formatAmount } from '../../domain/scan/amount';
+import {
+  markSwitched,
+  monthlyCost,
+  studentSaving,
+  undoSwitch,
+  type Subscription,
+} from '../../domain/scan/subscription';
+import {
+  priceById,
+  type SubscriptionPrice,
+} from '../../domain/scan/subscriptionPrices';
+import { useStoreDispatch } from '../../hooks/useStore';
+import { useTask } from '../../hooks/useTask';
+import { SavingNotice } from './SavingNotice';
+
+interface Props {
+  subscription: Subscription;
+  position: number;
+}
+
+export function AuditRow({ subscription, position }: Props): ReactElement {
+  const dispatch = useStoreDispatch();
+  const prices = useServices().catalogue.subscriptionPrices;
+  const change = useTask(
+    (changed: (current: Subscription) => Subscription) =>
+      dispatch(changeSubscription(position, changed)),
+    "We couldn't save that change. Please try again.",
+  );
+
+  const { name, price, studentPlan, unused, priceBeforeSwitch } = subscription;
+  const service = priceById(prices, subscription.catalogId);
+  const cost = monthlyCost(subscription);
+  const saving = unused ? 0 : studentSaving(subscription, prices);
+
+  return (
+    <Card title={name}>
+      <FigureRow
+        label="Monthly cost"
+        detail={price.period === 'month' ? undefined : formatAmount(price)}
+        figure={formatMoney(cost)}
+      />
+      {studentPlan ? (
+        <AppText tone="surplus">You are on the student plan.</AppText>
+      ) : (
+        <FigureRow label="Student price" figure={studentPrice(service)} />
+      )}
+      {saving > 0 && (
+        <>
+          <SavingNotice
+            lead="Switching saves"
+            monthly={saving}
+            approximate={service?.approximate}
+          />
+          <Button
+            label="Mark switched"
+            about={name}
+            onPress={() => change.run(current => markSwitched(current, prices))}
+          />
+        </>
+      )}
+      {!studentPlan && !unused && service?.studentPlanUrl && (
+        <LinkButton
+          label="See the student plan"
+          about={name}
+          url={service.studentPlanUrl}
+        />
+      )}
+      {priceBeforeSwitch && (
+        <Button
+          label="Undo switch"
+          about={name}
+          look="outlined"
+          icon="undo"
+          onPress={() => change.run(undoSwitch)}
+        />
+      )}
+      <SwitchRow
+        label="I don't use this"
+        value={unused}
+        onChange={value =>
+          change.run(current => ({ ...current, unused: value }))
+        }
+      />
+      {unused && cost > 0 && (
+        <SavingNotice lead="Cancelling saves" monthly={cost} />
+      )}
+    </Card>
+  );
+}
+
+function studentPrice(service: SubscriptionPrice | undefined): string {
+  if (!service || service.studentMonthly === null) {
+    return 'None known';
+  }
+  return service.studentMonthly === 0
+    ? 'Free'
+    : formatEstimate(service.studentMonthly, service.approximate);
+}
