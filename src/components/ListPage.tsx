@@ -12,6 +12,7 @@ export function ListPage<Item>(props: FlashListProps<Item>): ReactElement {
       contentContainerStyle={padding}
       ItemSeparatorComponent={Gap}
       ListHeaderComponentStyle={styles.header}
+      ListFooterComponentStyle={styles.footer}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       // Otherwise a change of filter scrolls to follow the row that was on top.
@@ -27,5 +28,6 @@ function Gap(): ReactElement {
 
 const styles = StyleSheet.create({
   header: { paddingBottom: SPACE.m },
+  footer: { paddingTop: SPACE.l },
   gap: { height: SPACE.m },
 });

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { toCalendarDate, type CalendarDate } from '../domain/calendar';
 import type { State, Thunk } from './store';
 
-/** The time when the app last came to the front, or last saved a scan. */
+/** The time when the app last came to the front, or saved a scan or an application. */
 interface ClockReading {
   now: number;
   today: CalendarDate;

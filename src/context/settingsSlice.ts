@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { DEFAULT_SETTINGS, type Settings } from '../domain/settings';
 import { dataLoaded } from './startupSlice';
-import type { Thunk } from './store';
+import type { State, Thunk } from './store';
 
 export const settingsSlice = createSlice({
   name: 'settings',
@@ -30,4 +30,9 @@ export function recordCatalogueVersion(): Thunk {
       await dispatch(saveSettings({ catalogueVersion: catalogue.version }));
     }
   };
+}
+
+/** The database is open and onboarding is over. */
+export function selectIsSetUp({ startup, settings }: State): boolean {
+  return startup.status === 'ready' && settings.onboarded;
 }

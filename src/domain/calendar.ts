@@ -10,6 +10,8 @@ export interface BudgetMonth {
 }
 
 const DATE_FORMAT = 'YYYY-MM-DD';
+// Sunday is 0.
+const WEEKEND = [6, 0];
 
 export function toCalendarDate(moment: Date): CalendarDate {
   return dayjs(moment).format(DATE_FORMAT);
@@ -21,6 +23,23 @@ export function atLocalHour(date: CalendarDate, hour: number): Date {
 
 export function addDays(date: CalendarDate, days: number): CalendarDate {
   return dayjs(date).add(days, 'day').format(DATE_FORMAT);
+}
+
+/** Skips weekends. Bank holidays differ across the UK, so they count as working days. */
+export function addWorkingDays(
+  date: CalendarDate,
+  workingDays: number,
+): CalendarDate {
+  const startWeekday = dayjs(date).day();
+  let days = 0;
+  let counted = 0;
+  while (counted < workingDays) {
+    days += 1;
+    if (!WEEKEND.includes((startWeekday + days) % 7)) {
+      counted += 1;
+    }
+  }
+  return addDays(date, days);
 }
 
 export function daysBetween(from: CalendarDate, to: CalendarDate): number {

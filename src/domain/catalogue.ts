@@ -24,3 +24,23 @@ export interface Catalogue {
   funds: Fund[];
   discounts: Discount[];
 }
+
+/** Undefined for "Other", and for a university that has left the catalogue. */
+export function universityById(
+  { universities }: Catalogue,
+  id: string | null,
+): University | undefined {
+  return universities.find(university => university.id === id);
+}
+
+/** For an id that came from this catalogue, so must be in it. */
+export function rowById<Row extends { id: string }>(
+  rows: readonly Row[],
+  id: string,
+): Row {
+  const row = rows.find(each => each.id === id);
+  if (!row) {
+    throw new Error(`The catalogue has no ${id}`);
+  }
+  return row;
+}

@@ -20,8 +20,20 @@ export const STUDY_LEVELS = [
 ] as const;
 export type StudyLevel = (typeof STUDY_LEVELS)[number];
 
+export const LEVEL_NAMES: Record<StudyLevel, string> = {
+  undergraduate: 'Undergraduate',
+  postgraduate_taught: 'Taught postgraduate',
+  postgraduate_research: 'Research postgraduate',
+};
+
 export const FEE_STATUSES = ['home', 'eu', 'international'] as const;
 export type FeeStatus = (typeof FEE_STATUSES)[number];
+
+export const FEE_STATUS_NAMES: Record<FeeStatus, string> = {
+  home: 'Home',
+  eu: 'EU',
+  international: 'International',
+};
 
 export const FLAGS = [
   'careLeaver',

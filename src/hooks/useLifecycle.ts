@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { showToast } from '../components/showToast';
 import { readClock, selectToday } from '../context/clockSlice';
 import { recordCatalogueVersion } from '../context/settingsSlice';
 import { clearEndedSpendingPlan } from '../context/spendingPlanSlice';
@@ -10,6 +11,9 @@ import { useStoreDispatch, useStoreSelector } from './useStore';
 export function useLifecycle(): void {
   const dispatch = useStoreDispatch();
   const ready = useStoreSelector(state => state.startup.status === 'ready');
+  const schedulingFailed = useStoreSelector(
+    state => state.notifications.schedulingFailed,
+  );
   const today = useStoreSelector(selectToday);
 
   useEffect(() => {
@@ -31,4 +35,13 @@ export function useLifecycle(): void {
       ]);
     }
   }, [dispatch, ready, today]);
+
+  useEffect(() => {
+    if (schedulingFailed) {
+      showToast(
+        'Your phone would not schedule a notification, so it may not fire. Nothing you saved is lost.',
+        'error',
+      );
+    }
+  }, [schedulingFailed]);
 }

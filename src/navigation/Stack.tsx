@@ -1,6 +1,11 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useReducedMotion } from '../context/MotionContext';
+import { ApplicationEditorScreen } from '../screens/applicationEditor/ApplicationEditorScreen';
+import { AddFundScreen } from '../screens/applications/AddFundScreen';
+import { ApplicationsScreen } from '../screens/applications/ApplicationsScreen';
+import { BursaryDetailScreen } from '../screens/bursaries/BursaryDetailScreen';
+import { EditProfileScreen } from '../screens/profile/EditProfileScreen';
 import { ProfileSetupScreen } from '../screens/onboarding/ProfileSetupScreen';
 import { WelcomeScreen } from '../screens/onboarding/WelcomeScreen';
 import { SubscriptionAuditScreen } from '../screens/audit/SubscriptionAuditScreen';
@@ -80,6 +85,31 @@ export function Stack({ firstRoute }: Props): ReactElement {
         name="MakeItLast"
         component={MakeItLastScreen}
         options={{ title: 'Make it last' }}
+      />
+      <Screen
+        name="BursaryDetail"
+        component={BursaryDetailScreen}
+        options={{ title: 'Fund' }}
+      />
+      <Screen
+        name="Applications"
+        component={ApplicationsScreen}
+        options={{ title: 'My applications' }}
+      />
+      <Screen
+        name="ApplicationEditor"
+        component={ApplicationEditorScreen}
+        options={{ title: 'Application' }}
+      />
+      <Screen
+        name="AddFund"
+        component={AddFundScreen}
+        options={{ title: 'Add a fund' }}
+      />
+      <Screen
+        name="EditProfile"
+        component={EditProfileScreen}
+        options={{ title: 'About you' }}
       />
     </Navigator>
   );

@@ -3,10 +3,12 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { BursariesScreen } from '../screens/bursaries/BursariesScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { HEADER_OPTIONS, screenLayout } from './chrome';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
+import { useNotificationTaps } from './useNotificationTaps';
 
 const { Navigator, Screen } = createBottomTabNavigator<TabRoutes>();
 
@@ -15,6 +17,7 @@ const tabBar = (props: BottomTabBarProps): ReactElement => (
 );
 
 export function Tabs(): ReactElement {
+  useNotificationTaps();
   return (
     <Navigator
       tabBar={tabBar}
@@ -26,6 +29,7 @@ export function Tabs(): ReactElement {
         component={HomeScreen}
         options={{ title: 'Termpenny' }}
       />
+      <Screen name="Bursaries" component={BursariesScreen} />
     </Navigator>
   );
 }

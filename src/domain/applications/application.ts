@@ -31,6 +31,8 @@ export interface EvidenceItem {
 export interface StatusChange {
   status: Status;
   on: CalendarDate;
+  /** Present when this change set or cleared the date applied, so that it can be undone. */
+  appliedOnBefore?: CalendarDate | null;
 }
 
 /** Holds its own copy of the fund's details, so that it outlives the catalogue's row. */
@@ -41,7 +43,7 @@ export interface Application {
   name: string;
   provider: string;
   url: string | null;
-  fundType: FundType | null;
+  fundType: FundType;
   decisionWorkingDays: number | null;
   status: Status;
   appliedOn: CalendarDate | null;

@@ -5,6 +5,12 @@ import type { FeeStatus, Flag, Nation, StudyLevel } from '../profile';
 export const FUND_TYPES = ['hardship', 'emergency', 'grant'] as const;
 export type FundType = (typeof FUND_TYPES)[number];
 
+export const FUND_TYPE_NAMES: Record<FundType, string> = {
+  hardship: 'Hardship',
+  emergency: 'Emergency',
+  grant: 'Grant',
+};
+
 /** A bursary, grant or loan. An empty list of who qualifies means everyone. */
 export interface Fund {
   id: string;

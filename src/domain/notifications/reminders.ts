@@ -6,6 +6,10 @@ const REMINDER_HOUR = 9;
 // Android holds 50 pending notifications and iOS 64. Later ones join as these fire.
 const MAX_PENDING = 40;
 
+export function isStillToCome(remindOn: CalendarDate, now: Date): boolean {
+  return atLocalHour(remindOn, REMINDER_HOUR) > now;
+}
+
 /** The reminders still to come, soonest first. */
 export function reminders(
   applications: readonly Application[],
@@ -13,9 +17,11 @@ export function reminders(
 ): LocalNotification[] {
   return applications
     .flatMap(({ id, status, remindOn }) =>
-      isOpen(status) && remindOn ? [reminder(id, remindOn)] : [],
+      isOpen(status) && remindOn && isStillToCome(remindOn, now)
+        ? [reminder(id, remindOn)]
+        : [],
     )
-    .filter(each => each.fireAt > now.getTime())
+
     .sort((a, b) => a.fireAt - b.fireAt)
     .slice(0, MAX_PENDING);
 }

@@ -3,6 +3,7 @@ import { Page } from '../../components/Page';
 import { selectLatestScan } from '../../context/scansSlice';
 import { useStoreSelector } from '../../hooks/useStore';
 import { MakeItLastCard } from '../makeItLast/MakeItLastCard';
+import { ApplicationsCard } from './ApplicationsCard';
 import { DaysLeft } from './DaysLeft';
 import { FirstScanPrompt } from './FirstScanPrompt';
 import { LatestScanCard } from './LatestScanCard';
@@ -14,6 +15,7 @@ export function HomeScreen(): ReactElement {
     <Page>
       <DaysLeft />
       {scan ? <LatestScanCard scan={scan} /> : <FirstScanPrompt />}
+      <ApplicationsCard />
       <MakeItLastCard />
       {scan && <RecentScansCard />}
     </Page>

@@ -6,7 +6,9 @@ import { ChoiceField } from '../../components/form/ChoiceField';
 import { Labelled } from '../../components/Labelled';
 import { UniversityPicker } from '../../components/UniversityPicker';
 import {
+  FEE_STATUS_NAMES,
   FEE_STATUSES,
+  LEVEL_NAMES,
   NATION_NAMES,
   NATIONS,
   STUDY_LEVELS,
@@ -14,16 +16,8 @@ import {
 } from '../../domain/profile';
 import type { ProfileDraft } from './useProfileForm';
 
-const LEVELS = choicesOf(STUDY_LEVELS, {
-  undergraduate: 'Undergraduate',
-  postgraduate_taught: 'Taught postgraduate',
-  postgraduate_research: 'Research postgraduate',
-});
-const FEES = choicesOf(FEE_STATUSES, {
-  home: 'Home',
-  eu: 'EU',
-  international: 'International',
-});
+const LEVELS = choicesOf(STUDY_LEVELS, LEVEL_NAMES);
+const FEES = choicesOf(FEE_STATUSES, FEE_STATUS_NAMES);
 const HOME_NATIONS = [
   ...choicesOf(NATIONS, NATION_NAMES),
   { value: null, label: 'Leave blank' },

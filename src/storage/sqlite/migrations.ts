@@ -68,7 +68,7 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
       name TEXT NOT NULL,
       provider TEXT NOT NULL,
       url TEXT,
-      fundType TEXT,
+      fundType TEXT NOT NULL,
       decisionWorkingDays INTEGER,
       status TEXT NOT NULL,
       appliedOn TEXT,

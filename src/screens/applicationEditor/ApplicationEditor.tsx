@@ -1,0 +1,72 @@
+import { useState, type ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { Button } from '../../components/Button';
+import { FormPage } from '../../components/form/FormPage';
+import { LeaveDialog } from '../../components/form/LeaveDialog';
+import { Intro } from '../../components/Intro';
+import {
+  isOpen,
+  type Application,
+} from '../../domain/applications/application';
+import { DeleteApplicationDialog } from '../applications/DeleteApplicationDialog';
+import { DetailsCard } from './DetailsCard';
+import { EvidenceCard } from './EvidenceCard';
+import { HistoryCard } from './HistoryCard';
+import { NextStepCard } from './NextStepCard';
+import { RejectionCard } from './RejectionCard';
+import { ReminderCard } from './ReminderCard';
+import { StatusCard } from './StatusCard';
+import { useApplicationForm } from './useApplicationForm';
+
+interface Props {
+  application: Application;
+}
+
+export function ApplicationEditor({ application }: Props): ReactElement {
+  const { form, guard, saveAndClose, moveTo, undo, close } =
+    useApplicationForm(application);
+  const [deleting, setDeleting] = useState(false);
+  return (
+    <FormProvider {...form}>
+      <FormPage
+        footer={
+          <Button
+            label="Save"
+            busy={saveAndClose.busy}
+            onPress={saveAndClose.run}
+          />
+        }
+      >
+        <Intro title={application.name} text={application.provider} />
+        <NextStepCard application={application} />
+        <StatusCard
+          application={application}
+          onMove={moveTo.run}
+          onUndo={undo.run}
+        />
+        {application.status === 'rejected' && <RejectionCard />}
+        <EvidenceCard application={application} />
+        <DetailsCard />
+        {isOpen(application.status) && (
+          <ReminderCard application={application} />
+        )}
+        <HistoryCard history={application.history} />
+        <Button
+          label="Delete application"
+          look="plain"
+          tone="shortfall"
+          icon="delete-outline"
+          onPress={() => setDeleting(true)}
+        />
+      </FormPage>
+      <LeaveDialog guard={guard} />
+      {deleting && (
+        <DeleteApplicationDialog
+          application={application}
+          onClose={() => setDeleting(false)}
+          onDeleted={close}
+        />
+      )}
+    </FormProvider>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { IconLine } from '../../components/IconLine';
+import type { IconName } from '../../components/Icon';
+import { isUrgent, type NextStep } from '../../domain/applications/nextStep';
+
+interface Props {
+  step: NextStep;
+}
+
+export const STEP_ICONS: Record<NextStep['kind'], IconName> = {
+  dueSoon: 'alarm',
+  chase: 'campaign',
+  overdue: 'event-busy',
+  prepare: 'checklist',
+  wait: 'hourglass-empty',
+};
+
+export function StepLine({ step }: Props): ReactElement {
+  return (
+    <IconLine
+      strong
+      icon={STEP_ICONS[step.kind]}
+      text={step.text}
+      tone={isUrgent(step) ? 'shortfall' : 'text'}
+    />
+  );
+}
