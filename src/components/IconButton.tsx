@@ -9,6 +9,8 @@ interface Props {
   label: string;
   onPress: () => void;
   tone?: Tone;
+  /** Makes it a checkbox. */
+  checked?: boolean;
 }
 
 export function IconButton({
@@ -16,10 +18,13 @@ export function IconButton({
   label,
   onPress,
   tone,
+  checked,
 }: Props): ReactElement {
   return (
     <Tappable
+      role={checked === undefined ? 'button' : 'checkbox'}
       aria-label={label}
+      aria-checked={checked}
       onPress={() => onPress()}
       style={styles.button}
     >

@@ -13,7 +13,7 @@ interface Props {
   label: string;
   icon: IconName;
   value: string | null;
-  placeholder: string;
+  placeholder?: string;
   invalid?: boolean;
   onPress: () => void;
   onClear?: () => void;

@@ -9,6 +9,7 @@ import {
 import type { Services } from '../services/services';
 import { applicationsSlice } from './applicationsSlice';
 import { createDatabase, type Database } from './database';
+import { emergencySlice } from './emergencySlice';
 import { keepNotificationsScheduled } from './notificationSchedule';
 import { notificationsSlice } from './notificationsSlice';
 import { profileSlice } from './profileSlice';
@@ -29,6 +30,7 @@ const reducer = combineSlices(
   applicationsSlice,
   savedDiscountsSlice,
   notificationsSlice,
+  emergencySlice,
 );
 
 interface ThunkServices extends Services {

@@ -1,5 +1,7 @@
 import type { CalendarDate } from './calendar';
 import type { Discount } from './discounts';
+import type { Contact } from './emergency/contacts';
+import type { Guide } from './emergency/guides';
 import type { Fund } from './funds/fund';
 import type { Nation } from './profile';
 import type { SubscriptionPrice } from './scan/subscriptionPrices';
@@ -23,6 +25,9 @@ export interface Catalogue {
   subscriptionPrices: SubscriptionPrice[];
   funds: Fund[];
   discounts: Discount[];
+  contacts: Contact[];
+  guides: Guide[];
+  priorityDebts: { text: string };
 }
 
 /** Undefined for "Other", and for a university that has left the catalogue. */
