@@ -1,4 +1,10 @@
 import type { Pence } from './money';
+import { checkRequiredMoney, type Verdict } from './validation';
+
+/** The last day that every month has. */
+export const LAST_MONTH_START_DAY = 28;
+export const MAX_ALERT_OFFSET_DAYS = 7;
+const MAX_ALERT_THRESHOLD: Pence = 1_000_000;
 
 export interface Settings {
   onboarded: boolean;
@@ -19,3 +25,7 @@ export const DEFAULT_SETTINGS: Settings = {
   alertOffsetDays: 3,
   alertThreshold: 5_000,
 };
+
+export function checkAlertThreshold(typed: string): Verdict {
+  return checkRequiredMoney(typed, MAX_ALERT_THRESHOLD);
+}

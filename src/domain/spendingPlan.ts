@@ -1,6 +1,6 @@
 import { daysBetween, type CalendarDate } from './calendar';
 import { penceIn, toFieldText, type Pence } from './money';
-import { checkMoney, type Verdict } from './validation';
+import { checkMoney, checkRequiredMoney, type Verdict } from './validation';
 
 /** The answers to "Make it last". */
 export interface SpendingPlan {
@@ -66,10 +66,7 @@ export function checkBillsDue(typed: string): Verdict {
 }
 
 export function checkAvailable(typed: string): Verdict {
-  const verdict = checkMoney(typed, MAX_AMOUNT);
-  return verdict === true && penceIn(typed) === null
-    ? 'Enter what you have, even if it is 0.'
-    : verdict;
+  return checkRequiredMoney(typed, MAX_AMOUNT);
 }
 
 export function checkNextPayment(

@@ -1,4 +1,4 @@
-import { formatPounds, parseMoney, type Pence } from './money';
+import { formatPounds, parseMoney, penceIn, type Pence } from './money';
 
 /** True, or the message to show beside the field. */
 export type Verdict = true | string;
@@ -12,6 +12,13 @@ export function checkMoney(typed: string, limit: Pence): Verdict {
   return (
     (parsed.pence ?? 0) <= limit || `Enter ${formatPounds(limit)} or less.`
   );
+}
+
+export function checkRequiredMoney(typed: string, limit: Pence): Verdict {
+  const verdict = checkMoney(typed, limit);
+  return verdict === true && penceIn(typed) === null
+    ? 'Enter an amount, even if it is 0.'
+    : verdict;
 }
 
 /** Counts code points, so that an emoji is not counted as two characters. */

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { showToast } from '../components/showToast';
 import { readClock, selectToday } from '../context/clockSlice';
+import { clearOldExports } from '../context/dataActions';
 import { recordCatalogueVersion } from '../context/settingsSlice';
 import { clearEndedSpendingPlan } from '../context/spendingPlanSlice';
 import { startUp } from '../context/startupSlice';
@@ -18,6 +19,7 @@ export function useLifecycle(): void {
 
   useEffect(() => {
     dispatch(startUp());
+    dispatch(clearOldExports());
     const changes = AppState.addEventListener('change', appState => {
       if (appState === 'active') {
         dispatch(readClock());

@@ -6,6 +6,11 @@ import { AddFundScreen } from '../screens/applications/AddFundScreen';
 import { ApplicationsScreen } from '../screens/applications/ApplicationsScreen';
 import { BursaryDetailScreen } from '../screens/bursaries/BursaryDetailScreen';
 import { EditProfileScreen } from '../screens/profile/EditProfileScreen';
+import { EmergencyScreen } from '../screens/emergency/EmergencyScreen';
+import { GuideScreen } from '../screens/emergency/GuideScreen';
+import { DiscountDetailScreen } from '../screens/discounts/DiscountDetailScreen';
+import { AboutScreen } from '../screens/settings/AboutScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { ProfileSetupScreen } from '../screens/onboarding/ProfileSetupScreen';
 import { WelcomeScreen } from '../screens/onboarding/WelcomeScreen';
 import { SubscriptionAuditScreen } from '../screens/audit/SubscriptionAuditScreen';
@@ -111,6 +116,23 @@ export function Stack({ firstRoute }: Props): ReactElement {
         component={EditProfileScreen}
         options={{ title: 'About you' }}
       />
+      <Screen
+        name="Help"
+        component={EmergencyScreen}
+        options={{ title: 'Emergency' }}
+      />
+      <Screen
+        name="Guide"
+        component={GuideScreen}
+        options={{ title: 'What to do' }}
+      />
+      <Screen
+        name="DiscountDetail"
+        component={DiscountDetailScreen}
+        options={{ title: 'Discount' }}
+      />
+      <Screen name="Settings" component={SettingsScreen} />
+      <Screen name="About" component={AboutScreen} />
     </Navigator>
   );
 }

@@ -2,6 +2,7 @@ import type { Theme } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { FONTS, type Palette } from '../assets/styles/theme';
 import { LinkOpener } from '../context/LinkOpener';
+import { ScreenBoundary } from '../screens/recovery/ScreenBoundary';
 
 /** The header that the stack and the tabs share. */
 export const HEADER_OPTIONS = {
@@ -15,7 +16,11 @@ export function screenLayout({
 }: {
   children: ReactElement;
 }): ReactElement {
-  return <LinkOpener>{children}</LinkOpener>;
+  return (
+    <ScreenBoundary>
+      <LinkOpener>{children}</LinkOpener>
+    </ScreenBoundary>
+  );
 }
 
 export function navigationTheme(palette: Palette): Theme {

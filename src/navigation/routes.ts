@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { SavedDiscount } from '../domain/discounts';
+
 export type TabRoutes = {
   Home: undefined;
   Bursaries: undefined;
@@ -23,7 +25,7 @@ export type StackRoutes = {
   Applications: undefined;
   ApplicationEditor: { applicationId: string };
   AddFund: undefined;
-  DiscountDetail: { discountId: string; title: string };
+  DiscountDetail: SavedDiscount;
   /** Emergency outside the tabs, for before onboarding and for a damaged database. */
   Help: undefined;
   Guide: { guideId: string };

@@ -12,26 +12,43 @@ import type { Settings } from '../settings';
 import type { LocalNotification } from './notification';
 
 const ALERT_HOUR = 18;
+// No amount, because a locked phone shows the title.
+const TITLE = 'Your month is nearly over';
 
 export function budgetAlert(
   scan: Scan | undefined,
   settings: Settings,
   now: Date,
 ): LocalNotification | null {
-  if (
-    !settings.alertsEnabled ||
-    !scan ||
-    scan.shortfall >= settings.alertThreshold
-  ) {
+  if (!scan || !needsAlert(scan, settings)) {
     return null;
   }
   return {
     id: 'budget',
     fireAt: nextAlertTime(settings, now).getTime(),
-    title: 'Your month is nearly over',
+    title: TITLE,
     body: projection(scan),
     target: { kind: 'result' },
   };
+}
+
+/** The same warning for Home, from this month's alert time until the month ends. */
+export function budgetWarning(
+  scan: Scan | undefined,
+  settings: Settings,
+  now: Date,
+): string | null {
+  if (!scan || !needsAlert(scan, settings)) {
+    return null;
+  }
+  const thisMonth = budgetMonth(toCalendarDate(now), settings.monthStartDay);
+  return alertTime(thisMonth, settings) <= now
+    ? `${TITLE}. ${projection(scan)}`
+    : null;
+}
+
+function needsAlert(scan: Scan, settings: Settings): boolean {
+  return settings.alertsEnabled && scan.shortfall < settings.alertThreshold;
 }
 
 function projection(scan: Scan): string {

@@ -20,8 +20,7 @@ import {
   priceById,
   type SubscriptionPrice,
 } from '../../domain/scan/subscriptionPrices';
-import { useStoreDispatch } from '../../hooks/useStore';
-import { useTask } from '../../hooks/useTask';
+import { useInstantSave } from '../../hooks/useInstantSave';
 import { SavingNotice } from './SavingNotice';
 
 interface Props {
@@ -30,13 +29,12 @@ interface Props {
 }
 
 export function AuditRow({ subscription, position }: Props): ReactElement {
-  const dispatch = useStoreDispatch();
+  const save = useInstantSave();
   const prices = useServices().catalogue.subscriptionPrices;
-  const change = useTask(
-    (changed: (current: Subscription) => Subscription) =>
-      dispatch(changeSubscription(position, changed)),
-    "We couldn't save that change. Please try again.",
-  );
+
+  function change(edit: (current: Subscription) => Subscription): void {
+    save(changeSubscription(position, edit));
+  }
 
   const { name, price, studentPlan, unused, priceBeforeSwitch } = subscription;
   const service = priceById(prices, subscription.catalogId);
@@ -65,7 +63,7 @@ export function AuditRow({ subscription, position }: Props): ReactElement {
           <Button
             label="Mark switched"
             about={name}
-            onPress={() => change.run(current => markSwitched(current, prices))}
+            onPress={() => change(current => markSwitched(current, prices))}
           />
         </>
       )}
@@ -82,15 +80,13 @@ export function AuditRow({ subscription, position }: Props): ReactElement {
           about={name}
           look="outlined"
           icon="undo"
-          onPress={() => change.run(undoSwitch)}
+          onPress={() => change(undoSwitch)}
         />
       )}
       <SwitchRow
         label="I don't use this"
         value={unused}
-        onChange={value =>
-          change.run(current => ({ ...current, unused: value }))
-        }
+        onChange={value => change(current => ({ ...current, unused: value }))}
       />
       {unused && cost > 0 && (
         <SavingNotice lead="Cancelling saves" monthly={cost} />

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Button, type ButtonProps } from '../../components/Button';
+import { Button } from '../../components/Button';
 import {
   selectApplicationFor,
   trackFund,
@@ -13,10 +13,9 @@ import { useStack } from '../../navigation/useStack';
 
 interface Props {
   fund: TrackedFund;
-  look?: ButtonProps['look'];
 }
 
-export function TrackButton({ fund, look }: Props): ReactElement | null {
+export function TrackButton({ fund }: Props): ReactElement | null {
   const dispatch = useStoreDispatch();
   const navigation = useStack();
   const isSetUp = useStoreSelector(selectIsSetUp);
@@ -34,7 +33,5 @@ export function TrackButton({ fund, look }: Props): ReactElement | null {
   }
   const label =
     status && isOpen(status) ? 'Open my application' : 'Track application';
-  return (
-    <Button label={label} about={fund.name} look={look} onPress={track.run} />
-  );
+  return <Button label={label} about={fund.name} onPress={track.run} />;
 }

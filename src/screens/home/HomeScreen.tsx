@@ -4,6 +4,7 @@ import { selectLatestScan } from '../../context/scansSlice';
 import { useStoreSelector } from '../../hooks/useStore';
 import { MakeItLastCard } from '../makeItLast/MakeItLastCard';
 import { ApplicationsCard } from './ApplicationsCard';
+import { BudgetWarning } from './BudgetWarning';
 import { DaysLeft } from './DaysLeft';
 import { FirstScanPrompt } from './FirstScanPrompt';
 import { LatestScanCard } from './LatestScanCard';
@@ -14,6 +15,7 @@ export function HomeScreen(): ReactElement {
   return (
     <Page>
       <DaysLeft />
+      <BudgetWarning />
       {scan ? <LatestScanCard scan={scan} /> : <FirstScanPrompt />}
       <ApplicationsCard />
       <MakeItLastCard />

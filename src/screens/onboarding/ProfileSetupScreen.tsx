@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
+import { HelpNowButton } from '../../components/HelpNowButton';
+import { Row } from '../../components/Row';
 import { saveSettings } from '../../context/settingsSlice';
 import { useStoreDispatch } from '../../hooks/useStore';
 import { useTask } from '../../hooks/useTask';
@@ -28,7 +30,10 @@ export function ProfileSetupScreen({
 
   return (
     <ProfileForm {...profileForm} saveLabel="Save and continue">
-      <Button label="Do this later" look="plain" onPress={skip.run} />
+      <Row wrap gap="xs">
+        <Button grow label="Do this later" look="plain" onPress={skip.run} />
+        <HelpNowButton />
+      </Row>
     </ProfileForm>
   );
 }

@@ -1,5 +1,6 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
+import { HelpNowButton } from '../../components/HelpNowButton';
 import type { IconName } from '../../components/Icon';
 import { Page } from '../../components/Page';
 import { Spotlight } from '../../components/Spotlight';
@@ -48,6 +49,7 @@ export function WelcomeScreen({
       footer={
         <>
           <Button label="Next" onPress={next} />
+          <HelpNowButton />
         </>
       }
     >
