@@ -5,7 +5,7 @@ function price(
   category,
   standardMonthly,
   studentMonthly,
-  approximate = false,
+  doubtful = false,
 ) {
   return {
     catalogId: name,
@@ -15,7 +15,8 @@ function price(
     standardMonthly,
     studentMonthly,
     studentPlanUrl: `https://example.org/${name}`,
-    approximate,
+    standardIsDoubtful: doubtful,
+    studentIsDoubtful: doubtful,
     common: true,
   };
 }

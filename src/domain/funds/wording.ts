@@ -17,7 +17,7 @@ import { sharedFlags, type Student } from './matching';
 export function describeAmount(fund: Fund): string {
   const range = amountRange(fund);
   if (range === null) {
-    return 'Check the amount with the provider';
+    return 'Amount not listed';
   }
   const period =
     fund.amountPer === 'week' || fund.amountPer === 'year'
@@ -44,7 +44,7 @@ export function describeDeadline({ deadline }: Fund): string {
     : `Apply by ${formatDate(deadline)}`;
 }
 
-/** "care leaver, your university and your shortfall" */
+/** "care leaver, your university, your shortfall" */
 export function matchReason(fund: Fund, { profile, isShort }: Student): string {
   const reasons = flagNames(sharedFlags(fund, profile));
   if (fund.universityId !== null) {
@@ -56,7 +56,7 @@ export function matchReason(fund: Fund, { profile, isShort }: Student): string {
   if (isShort) {
     reasons.push('your shortfall');
   }
-  return listOf(reasons);
+  return reasons.join(', ');
 }
 
 /** The conditions that the profile has not already settled. */

@@ -71,7 +71,8 @@ function studentPlanLeaks(
         studentSaving(each, prices),
         `${each.name} has a cheaper student plan.`,
       ),
-      approximate: priceById(prices, each.catalogId)?.approximate ?? false,
+      approximate:
+        priceById(prices, each.catalogId)?.studentIsDoubtful ?? false,
     }))
     .filter(each => each.monthlySaving > 0);
 }

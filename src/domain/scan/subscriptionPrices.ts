@@ -8,11 +8,13 @@ export interface SubscriptionPrice {
   /** Services share a category only when one can replace another. */
   category: string;
   standardMonthly: Pence | null;
+  /** Its sources are weak, so the scan asks instead of filling it in. */
+  standardIsDoubtful: boolean;
   /** 0 means free. Null means that no student price is known. */
   studentMonthly: Pence | null;
+  /** Its sources are weak, so a saving reads "about". */
+  studentIsDoubtful: boolean;
   studentPlanUrl: string | null;
-  /** The sources are weak, so no price is filled in and a saving reads "about". */
-  approximate: boolean;
   /** Offered as a one-tap choice in the scan. */
   common: boolean;
 }
@@ -49,5 +51,5 @@ export function suggestionsFor(
 }
 
 export function suggestedPrice(price: SubscriptionPrice): Pence | null {
-  return price.approximate ? null : price.standardMonthly;
+  return price.standardIsDoubtful ? null : price.standardMonthly;
 }

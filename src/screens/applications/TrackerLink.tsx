@@ -8,8 +8,9 @@ import { useStack } from '../../navigation/useStack';
 export function TrackerLink(): ReactElement {
   const navigation = useStack();
   const { groups } = useStoreSelector(selectOverview);
+  // A no-break space keeps each count with its status.
   const counts = groups
-    .map(({ status, entries }) => `${entries.length} ${status}`)
+    .map(({ status, entries }) => `${entries.length}\u00a0${status}`)
     .join(', ');
   return (
     <LinkRow

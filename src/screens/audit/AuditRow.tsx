@@ -58,7 +58,7 @@ export function AuditRow({ subscription, position }: Props): ReactElement {
           <SavingNotice
             lead="Switching saves"
             monthly={saving}
-            approximate={service?.approximate}
+            approximate={service?.studentIsDoubtful}
           />
           <Button
             label="Mark switched"
@@ -101,5 +101,5 @@ function studentPrice(service: SubscriptionPrice | undefined): string {
   }
   return service.studentMonthly === 0
     ? 'Free'
-    : formatEstimate(service.studentMonthly, service.approximate);
+    : formatEstimate(service.studentMonthly, service.studentIsDoubtful);
 }

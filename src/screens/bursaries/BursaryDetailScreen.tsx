@@ -45,6 +45,7 @@ export function BursaryDetailScreen({
             text={`A decision takes about ${countOf(fund.decisionWorkingDays, 'working day')}`}
           />
         )}
+        <FundLink fund={fund} />
       </Card>
       <Card title="Who it is for" icon="people-outline">
         <AppText>{fund.eligibilityText}</AppText>
@@ -60,7 +61,6 @@ export function BursaryDetailScreen({
         Amounts and rules change, so check with the provider before you rely on
         this.
       </AppText>
-      <FundLink fund={fund} />
     </Page>
   );
 }

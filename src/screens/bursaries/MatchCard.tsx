@@ -37,7 +37,7 @@ export function MatchCard({
           {fit !== 'unmet' && (
             <IconLine
               icon="check"
-              text={`Matched on ${matchReason(fund, student)}`}
+              text={`Matched on: ${matchReason(fund, student)}`}
             />
           )}
           <FundConditions fund={fund} profile={student.profile} />

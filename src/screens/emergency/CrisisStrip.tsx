@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RADIUS, SPACE } from '../../assets/styles/theme';
 import { AppText } from '../../components/AppText';
 import { Tappable } from '../../components/Tappable';
@@ -17,11 +17,14 @@ const LINES = [
 
 // The strip never scrolls away, so at the largest text sizes it must leave room for the rest.
 const LARGEST_TEXT = 1.6;
+// Fits "Samaritans" on one line, and three abreast on the smallest phone.
+const LINE_WIDTH = 86;
 
 /** The three lines that are always open, one tap each. */
 export function CrisisStrip(): ReactElement {
   const { contacts } = useServices().catalogue;
   const palette = usePalette();
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.strip}>
       {LINES.map(({ id, name, tone }) => {
@@ -36,13 +39,14 @@ export function CrisisStrip(): ReactElement {
                   style={[
                     styles.line,
                     {
+                      flexBasis: LINE_WIDTH * Math.min(fontScale, LARGEST_TEXT),
                       backgroundColor: palette.tints[tone],
                       borderColor: palette[tone],
                     },
                   ]}
                 >
                   <AppText
-                    variant="strong"
+                    variant="label"
                     tone={tone}
                     centred
                     maxFontSizeMultiplier={LARGEST_TEXT}
@@ -70,8 +74,8 @@ const styles = StyleSheet.create({
   strip: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   line: {
     flexGrow: 1,
-    paddingVertical: SPACE.s,
-    paddingHorizontal: 6,
+    paddingVertical: 6,
+    paddingHorizontal: SPACE.xs,
     borderRadius: RADIUS.field,
     borderWidth: 1,
   },
