@@ -87,7 +87,7 @@ module.exports = {
       rules: forbidImports(NO_DEV_CODE, NO_DEVICE_CODE, ONLY_DOMAIN_CODE),
     },
     {
-      files: ['{__tests__,test,e2e,bench,scripts}/**/*.{js,ts,tsx}'],
+      files: ['{__tests__,test,e2e,bench,scripts}/**/*.{js,mjs,ts,tsx}'],
       env: { node: true, jest: true },
     },
   ],

@@ -1,0 +1,5 @@
+<resources>
+    <color name="accent">#C2410C</color>
+    <color name="icon_background">#C2410C</color>
+    <color name="page_background">#FFFFFF</color>
+</resources>
