@@ -1,3 +1,9 @@
 module.exports = {
-  presets: ['module:@react-native/babel-preset'],
+  presets: [
+    [
+      'module:@react-native/babel-preset',
+      // Given the runtime's version, Babel imports its helpers instead of copying them into each module.
+      { enableBabelRuntime: require('@babel/runtime/package.json').version },
+    ],
+  ],
 };
