@@ -10,28 +10,37 @@ import type { Thunk } from './store';
 /** Home's chart shows this many scans, and start-up loads no more. */
 export const RECENT_SCANS = 6;
 
-export type DatabaseProblem = 'unreadable' | 'newer';
+interface StartupState {
+  status: 'opening' | 'ready' | 'damaged';
+  /** The database would not open because a newer app wrote it. */
+  tooNew: boolean;
+  /** Goes up with each retry or reset. */
+  attempt: number;
+}
 
-type StartupState =
-  | { status: 'opening' }
-  | { status: 'ready' }
-  | { status: 'damaged'; problem: DatabaseProblem };
+const initialState: StartupState = {
+  status: 'opening',
+  tooNew: false,
+  attempt: 0,
+};
 
 /** Each slice takes its own part of what was read. */
 export const dataLoaded = createAction<StoredData>('startup/dataLoaded');
 
 export const startupSlice = createSlice({
   name: 'startup',
-  initialState: { status: 'opening' } as StartupState,
+  initialState,
   reducers: {
-    opening: (): StartupState => ({ status: 'opening' }),
-    damaged: (_, action: PayloadAction<DatabaseProblem>): StartupState => ({
-      status: 'damaged',
-      problem: action.payload,
-    }),
+    opening: ({ attempt }) => ({ ...initialState, attempt: attempt + 1 }),
+    damaged(state, action: PayloadAction<{ tooNew: boolean }>) {
+      state.status = 'damaged';
+      state.tooNew = action.payload.tooNew;
+    },
   },
   extraReducers: builder =>
-    builder.addCase(dataLoaded, () => ({ status: 'ready' })),
+    builder.addCase(dataLoaded, state => {
+      state.status = 'ready';
+    }),
 });
 
 const { opening, damaged } = startupSlice.actions;
@@ -41,15 +50,12 @@ export function startUp(): Thunk {
     dispatch(opening());
     try {
       await database.open();
-      dispatch(
-        dataLoaded(
-          await database.run(repository => repository.read(RECENT_SCANS)),
-        ),
+      const data = await database.run(repository =>
+        repository.read(RECENT_SCANS),
       );
+      dispatch(dataLoaded(data));
     } catch (error) {
-      dispatch(
-        damaged(error instanceof NewerDatabaseError ? 'newer' : 'unreadable'),
-      );
+      dispatch(damaged({ tooNew: error instanceof NewerDatabaseError }));
     }
   };
 }

@@ -14,10 +14,10 @@ export function Navigation(): ReactElement {
   useLifecycle();
   const palette = usePalette();
   const theme = useMemo(() => navigationTheme(palette), [palette]);
-  const opening = useStoreSelector(state => state.startup.status === 'opening');
+  const { status, attempt } = useStoreSelector(state => state.startup);
   const firstRoute = useStoreSelector(selectFirstRoute);
 
-  if (opening) {
+  if (status === 'opening') {
     return (
       <ActivityIndicator
         aria-label="Opening Termpenny"
@@ -27,7 +27,7 @@ export function Navigation(): ReactElement {
     );
   }
   return (
-    <NavigationContainer theme={theme}>
+    <NavigationContainer key={attempt} theme={theme}>
       <Stack firstRoute={firstRoute} />
     </NavigationContainer>
   );

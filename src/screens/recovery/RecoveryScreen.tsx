@@ -23,10 +23,7 @@ const NEWER = {
 
 export function RecoveryScreen(): ReactElement {
   const dispatch = useStoreDispatch();
-  const isNewer = useStoreSelector(
-    ({ startup }) =>
-      startup.status === 'damaged' && startup.problem === 'newer',
-  );
+  const isNewer = useStoreSelector(state => state.startup.tooNew);
   const [resetting, setResetting] = useState(false);
   const share = useTask(
     () => dispatch(exportRawDatabase()),
