@@ -5,17 +5,21 @@ import { Row } from './Row';
 
 interface Props {
   items: readonly string[];
+  small?: boolean;
 }
 
-export function Bullets({ items }: Props): ReactElement {
+export function Bullets({ items, small }: Props): ReactElement {
+  const text = small ? ({ variant: 'small', tone: 'muted' } as const) : {};
   return (
     <Column gap="xs">
       {items.map(item => (
         <Row key={item} align="flex-start">
-          <AppText aria-hidden tone="accent">
+          <AppText aria-hidden {...text}>
             •
           </AppText>
-          <AppText fill>{item}</AppText>
+          <AppText fill {...text}>
+            {item}
+          </AppText>
         </Row>
       ))}
     </Column>

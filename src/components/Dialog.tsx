@@ -38,7 +38,10 @@ export function Dialog({ title, onDismiss, children }: Props): ReactElement {
           onAccessibilityEscape={onDismiss}
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
-          style={[styles.dialog, { backgroundColor: palette.card }]}
+          style={[
+            styles.dialog,
+            { backgroundColor: palette.card, borderColor: palette.border },
+          ]}
           contentContainerStyle={styles.content}
         >
           <AppText role="heading" variant="title" centred>
@@ -59,6 +62,7 @@ const styles = StyleSheet.create({
     maxWidth: 400,
     marginVertical: SPACE.l,
     borderRadius: RADIUS.dialog,
+    borderWidth: 1,
   },
   content: {
     gap: SPACE.m,

@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import type { Tone } from '../assets/styles/theme';
 import { AppText } from './AppText';
+import { Column } from './Column';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
 
@@ -9,6 +10,8 @@ interface Props {
   text: string;
   tone?: Tone;
   strong?: boolean;
+  /** More detail, lined up under the text. */
+  children?: ReactNode;
 }
 
 /** One small fact on a card. */
@@ -17,13 +20,17 @@ export function IconLine({
   text,
   tone = 'muted',
   strong,
+  children,
 }: Props): ReactElement {
   return (
     <Row align="flex-start">
       <Icon name={icon} tone={tone} size={19} />
-      <AppText variant={strong ? 'label' : 'small'} tone={tone} fill>
-        {text}
-      </AppText>
+      <Column fill>
+        <AppText variant={strong ? 'label' : 'small'} tone={tone}>
+          {text}
+        </AppText>
+        {children}
+      </Column>
     </Row>
   );
 }

@@ -1,5 +1,10 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode, RefObject } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  type ScrollViewProps,
+} from 'react-native';
 import { SPACE } from '../assets/styles/theme';
 import { usePalette } from '../context/PaletteContext';
 import { usePagePadding } from '../hooks/usePagePadding';
@@ -8,10 +13,16 @@ export interface PageProps {
   children: ReactNode;
   /** Stays in view below the scrolling content. */
   footer?: ReactNode;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
+  onScroll?: ScrollViewProps['onScroll'];
 }
 
-export function Page({ children, footer, scrollRef }: PageProps): ReactElement {
+export function Page({
+  children,
+  footer,
+  scrollRef,
+  onScroll,
+}: PageProps): ReactElement {
   const palette = usePalette();
   const padding = usePagePadding();
   const hasFooter = footer !== undefined;
@@ -19,6 +30,8 @@ export function Page({ children, footer, scrollRef }: PageProps): ReactElement {
     <View style={styles.page}>
       <ScrollView
         ref={scrollRef}
+        onScroll={onScroll}
+        scrollEventThrottle={16}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           styles.content,

@@ -19,14 +19,17 @@ export function SwipeToDelete({ onDelete, children }: Props): ReactElement {
   const palette = usePalette();
   const reducedMotion = useReducedMotion();
   const [offset] = useState(() => new Animated.Value(0));
+  const [swiping, setSwiping] = useState(false);
 
   const swipe = usePanGesture({
     testID: 'swipe-to-delete',
     // Leftwards only, leaving the list its scroll and iOS its swipe back.
     activeOffsetX: -SLOP,
     failOffsetY: [-SLOP, SLOP],
+    onActivate: () => setSwiping(true),
     onUpdate: ({ translationX }) => offset.setValue(Math.min(0, translationX)),
     onDeactivate: ({ translationX, canceled }) => {
+      setSwiping(false);
       Animated.timing(offset, {
         toValue: 0,
         duration: reducedMotion ? 0 : 180,
@@ -45,7 +48,7 @@ export function SwipeToDelete({ onDelete, children }: Props): ReactElement {
       </View>
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <Animated.View style={{ transform: [{ translateX: offset }] }}>
-          {children}
+          <View style={swiping && styles.untappable}>{children}</View>
         </Animated.View>
       </GestureDetector>
     </View>
@@ -53,6 +56,8 @@ export function SwipeToDelete({ onDelete, children }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // So that the end of a swipe is not also a tap on the row.
+  untappable: { pointerEvents: 'none' },
   // Inset, so that no red shows around the card's corners.
   underneath: {
     position: 'absolute',

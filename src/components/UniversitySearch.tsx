@@ -68,7 +68,7 @@ export function UniversitySearch({ onPick, onDismiss }: Props): ReactElement {
         </Column>
         <FlashList
           data={[...results(catalogue.universities, query), OTHER]}
-          keyExtractor={({ choice }) => choice.universityName}
+          keyExtractor={({ choice }) => choice.universityId ?? 'other'}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ paddingBottom: insets.bottom }}

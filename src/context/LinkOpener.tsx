@@ -38,9 +38,11 @@ export function LinkOpener({ children }: Props): ReactElement {
 
   const openLink = useCallback<OpenLink>(
     async url => {
+      // Checking the connection can itself report a reconnection.
+      waitingUrl.current = null;
       const opened = (await connectivity.isOnline()) && (await links.open(url));
-      waitingUrl.current = opened ? null : url;
       if (!opened) {
+        waitingUrl.current = url;
         showToast("You're offline — link will open when connected.", 'info');
       }
     },

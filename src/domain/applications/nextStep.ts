@@ -82,6 +82,9 @@ function deadlineStep(
     return null;
   }
   const days = daysBetween(today, on);
+  if (days > DUE_SOON_DAYS) {
+    return null;
+  }
   if (days < 0) {
     return {
       kind: 'overdue',
@@ -90,9 +93,7 @@ function deadlineStep(
     };
   }
   const when = ['today', 'tomorrow'][days] ?? `in ${days} days`;
-  return days <= DUE_SOON_DAYS
-    ? { kind: 'dueSoon', text: `Due ${when}`, on }
-    : null;
+  return { kind: 'dueSoon', text: `Due ${when}`, on };
 }
 
 function preparationStep({ evidence, deadline: on }: Application): NextStep {

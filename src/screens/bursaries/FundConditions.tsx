@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Bullets } from '../../components/Bullets';
 import { IconLine } from '../../components/IconLine';
 import type { Fund } from '../../domain/funds/fund';
 import { conditionsToCheck } from '../../domain/funds/wording';
@@ -11,7 +12,15 @@ interface Props {
 
 export function FundConditions({ fund, profile }: Props): ReactElement | null {
   const conditions = conditionsToCheck(fund, profile);
-  return conditions.length > 0 ? (
-    <IconLine icon="help-outline" text={`Only if: ${conditions.join('. ')}`} />
-  ) : null;
+  if (conditions.length === 0) {
+    return null;
+  }
+  if (conditions.length === 1) {
+    return <IconLine icon="help-outline" text={`Only if: ${conditions[0]}`} />;
+  }
+  return (
+    <IconLine icon="help-outline" text="Only if:">
+      <Bullets small items={conditions} />
+    </IconLine>
+  );
 }
