@@ -89,6 +89,7 @@ module.exports = {
     {
       files: ['{__tests__,test,e2e,bench,scripts}/**/*.{js,mjs,ts,tsx}'],
       env: { node: true, jest: true },
+      parserOptions: { ecmaVersion: 'latest' },
     },
   ],
 };

@@ -1,4 +1,6 @@
 module.exports = {
+  // These leave out boilerplate that only guards against misuse, in every module and class.
+  assumptions: { enumerableModuleMeta: true, noClassCalls: true },
   presets: [
     [
       'module:@react-native/babel-preset',

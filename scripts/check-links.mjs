@@ -5,8 +5,15 @@ import { check } from 'linkinator';
 const LINK_FIELDS = ['url', 'website', 'moneyHelpUrl', 'studentPlanUrl'];
 const cataloguePath = process.argv[2] ?? 'src/assets/data/catalogue.json';
 
-const rows = Object.values(JSON.parse(readFileSync(cataloguePath, 'utf8'))).flat();
-const uses = rows.flatMap(row => LINK_FIELDS.filter(field => row[field]).map(field => ({ id: row.id ?? row.catalogId, url: new URL(row[field]).href })));
+const rows = Object.values(
+  JSON.parse(readFileSync(cataloguePath, 'utf8')),
+).flat();
+const uses = rows.flatMap(row =>
+  LINK_FIELDS.filter(field => row[field]).map(field => ({
+    id: row.id ?? row.catalogId,
+    url: new URL(row[field]).href,
+  })),
+);
 const urls = new Set(uses.map(use => use.url));
 
 const { links } = await check({
