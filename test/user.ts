@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
+import { Card } from '../src/components/Card';
 
 /** Lets saves and other promises finish. */
 export const settle = () =>
@@ -58,11 +59,18 @@ export async function pressAndroidBack() {
   await settle();
 }
 
+const closest = (node, matches) =>
+  matches(node) ? node : closest(node.parent, matches);
+
 /** The row that a screen reader reads as one, found by its label. */
-export function row(label) {
-  let node = screen.getByText(label).parent;
-  while (node.type !== 'View' || !node.props.accessible) {
-    node = node.parent;
-  }
-  return node;
-}
+export const row = label =>
+  closest(
+    screen.getByText(label),
+    node => node.type === 'View' && node.props.accessible,
+  );
+
+export const card = title =>
+  closest(
+    screen.getByRole('heading', { name: title }),
+    node => node.type === Card,
+  ).findAllByType('View')[0];

@@ -1,0 +1,33 @@
+/** A national grant that is open to everyone, unless the details say otherwise. */
+export function aFund(details = {}) {
+  return {
+    id: details.name ?? 'fund',
+    name: 'Sample Fund',
+    provider: 'Sample Trust',
+    universityId: null,
+    type: 'grant',
+    minAmount: null,
+    maxAmount: null,
+    amountPer: null,
+    amountYear: null,
+    deadline: null,
+    timingNote: null,
+    decisionWorkingDays: null,
+    requiredFlags: [],
+    oneOfFlags: [],
+    anyFlags: [...(details.requiredFlags ?? []), ...(details.oneOfFlags ?? [])],
+    levels: [],
+    feeStatuses: [],
+    years: [],
+    homeNations: [],
+    otherConditions: [],
+    narrow: false,
+    automatic: false,
+    repayable: false,
+    eligibilityText: 'For students.',
+    documents: [],
+    url: 'https://example.org/fund',
+    linkIsHomePage: false,
+    ...details,
+  };
+}
