@@ -39,6 +39,12 @@
         display: none;
       }
 
+      /* As on a phone, a screen that is out of sight keeps its size. Without one, a list draws all its rows. */
+      #phone [style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
+
       /* The body is the phone, and its transform keeps dialogs inside it. */
       @media (min-width: 800px) {
         html {

@@ -1,4 +1,5 @@
 import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
 import initSqlJs from 'sql.js';
 import { App } from '../App';
 import { bundledCatalogue } from '../src/services/bundledCatalogue';
@@ -7,6 +8,9 @@ import { BrowserDatePicker } from './standIns/BrowserDatePicker';
 import { browserFile } from './standIns/browserFile';
 import { createPhone } from './standIns/phone';
 import { createSqlJsStorage } from './standIns/sqlJsStorage';
+
+// On by default on a phone, where it takes the tabs that are not showing out of reach.
+enableScreens();
 
 async function start(): Promise<void> {
   const sqlJs = await initSqlJs({

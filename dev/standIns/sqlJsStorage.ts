@@ -41,14 +41,16 @@ export function createSqlJsStorage(
 export function asSqlDatabase(db: Database): SqlDatabase {
   return {
     async query<Row>(sql: string, params: SqlValue[] = []) {
-      const rows: Row[] = [];
-      db.each(
-        sql,
-        params,
-        row => rows.push(row as Row),
-        () => {},
-      );
-      return rows;
+      return db
+        .exec(sql, params)
+        .flatMap(({ columns, values }) =>
+          values.map(
+            row =>
+              Object.fromEntries(
+                columns.map((name, index) => [name, row[index]]),
+              ) as Row,
+          ),
+        );
     },
     async transaction(statements) {
       db.run('BEGIN');
