@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { formatMoney, parseMoney, toFieldText } from '../../src/domain/money';
+import { formatPence, parseMoney, toFieldText } from '../../src/domain/money';
 import { holds } from '../../test/property';
 
 it.each([
@@ -47,10 +47,10 @@ it.each([
   [120_050, '£1,200.50'],
   [123_456_789, '£1,234,567.89'],
 ])('writes %d pence as %s', (pence, text) => {
-  expect(formatMoney(pence)).toBe(text);
+  expect(formatPence(pence)).toBe(text);
 });
 
-it.each([formatMoney, toFieldText])('reads back whatever %p writes', write => {
+it.each([formatPence, toFieldText])('reads back whatever %p writes', write => {
   holds(
     fc.property(fc.nat(1_000_000_000), pence => {
       expect(parseMoney(write(pence))).toEqual({ ok: true, pence });

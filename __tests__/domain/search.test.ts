@@ -13,6 +13,7 @@ it.each([
   ['kings', "King's College London"],
   ['london king’s', "King's College London"],
   ['glyndwr', 'Glyndŵr University'],
+  ['the University of Glyndwr', 'Glyndŵr University'],
   ['st marys', 'St. Mary’s'],
 ])('%j finds %s', (query, name) => {
   expect(search(NAMES, query, each => [each])).toEqual([name]);
@@ -20,4 +21,8 @@ it.each([
 
 it('finds everything for a blank query', () => {
   expect(search(NAMES, '  ', each => [each])).toEqual(NAMES);
+});
+
+it('does not take a query in another script for a blank one', () => {
+  expect(search(NAMES, '铁路', each => [each])).toEqual([]);
 });

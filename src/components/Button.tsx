@@ -40,7 +40,7 @@ export function Button({
       onPress={() => onPress()}
       style={[
         styles.button,
-        look !== 'plain' && { borderColor: palette[tone] },
+        look === 'plain' ? styles.plain : { borderColor: palette[tone] },
         look === 'filled' && { backgroundColor: palette[tone] },
         grow && styles.grow,
       ]}
@@ -63,8 +63,8 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.s,
     borderRadius: RADIUS.pill,
     borderWidth: 1.5,
-    borderColor: 'transparent',
   },
+  plain: { paddingHorizontal: SPACE.s, borderWidth: 0 },
   grow: { flexGrow: 1 },
   label: { flexShrink: 1 },
 });

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import type { Tone } from '../assets/styles/theme';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SPACE, type Tone } from '../assets/styles/theme';
 import { AppText } from './AppText';
-import { Column } from './Column';
-import { Row } from './Row';
 
 interface Props {
   label: string;
@@ -13,6 +11,9 @@ interface Props {
   total?: boolean;
 }
 
+// With less room than this, the figure drops below its label.
+const NARROWEST_LABEL = 100;
+
 /** A label and its amount, read out together. */
 export function FigureRow({
   label,
@@ -21,16 +22,17 @@ export function FigureRow({
   tone,
   total,
 }: Props): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
-    <Row accessible gap="m" align="flex-start">
-      <Column fill>
+    <View accessible style={styles.row}>
+      <View style={[styles.label, { flexBasis: NARROWEST_LABEL * fontScale }]}>
         <AppText variant={total ? 'strong' : 'body'}>{label}</AppText>
         {detail !== undefined && (
           <AppText variant="small" tone="muted">
             {detail}
           </AppText>
         )}
-      </Column>
+      </View>
       <AppText
         variant={total ? 'heading' : 'strong'}
         tone={tone}
@@ -38,10 +40,12 @@ export function FigureRow({
       >
         {figure}
       </AppText>
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  figure: { maxWidth: '60%', textAlign: 'right' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.m },
+  label: { flexGrow: 1, flexShrink: 1 },
+  figure: { flexShrink: 1 },
 });

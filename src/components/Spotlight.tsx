@@ -84,5 +84,5 @@ const styles = StyleSheet.create({
     transform: [{ rotate: '-6deg' }],
   },
   text: { maxWidth: 320 },
-  actions: { maxWidth: '100%', marginTop: SPACE.m },
+  actions: { minWidth: 230, maxWidth: '100%', marginTop: SPACE.m },
 });

@@ -1,13 +1,14 @@
 import {
   combineSlices,
   configureStore,
+  type Store,
   type ThunkAction,
   type ThunkDispatch,
-  type Store,
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import type { Services } from '../services/services';
 import { applicationsSlice } from './applicationsSlice';
+import { clockSlice, readClock } from './clockSlice';
 import { createDatabase, type Database } from './database';
 import { emergencySlice } from './emergencySlice';
 import { keepNotificationsScheduled } from './notificationSchedule';
@@ -18,7 +19,6 @@ import { scansSlice } from './scansSlice';
 import { settingsSlice } from './settingsSlice';
 import { spendingPlanSlice } from './spendingPlanSlice';
 import { startupSlice } from './startupSlice';
-import { readClock, clockSlice } from './clockSlice';
 
 const reducer = combineSlices(
   startupSlice,

@@ -70,6 +70,6 @@ export function formatDay(date: CalendarDate): string {
 }
 
 /** "4 Feb 2027" */
-export function formatDate(date: CalendarDate): string {
+export function formatFullDate(date: CalendarDate): string {
   return dayjs(date).format('D MMM YYYY');
 }

@@ -44,20 +44,20 @@ export function penceIn(typed: string): Pence | null {
 }
 
 /** "£1,200.50", or "−£227.66" with a true minus sign. */
-export function formatMoney(pence: Pence): string {
+export function formatPence(pence: Pence): string {
   const digits = String(Math.abs(pence)).padStart(3, '0');
   const pounds = digits.slice(0, -2).replace(/\B(?=(\d{3})+$)/g, ',');
   return `${pence < 0 ? '−' : ''}£${pounds}.${digits.slice(-2)}`;
 }
 
-/** "£2,000" for whole pounds, otherwise the same as `formatMoney`. */
+/** "£2,000" for whole pounds, otherwise the same as `formatPence`. */
 export function formatPounds(pence: Pence): string {
-  return formatMoney(pence).replace(/\.00$/, '');
+  return formatPence(pence).replace(/\.00$/, '');
 }
 
 /** "about £5.00" when the figure rests on a doubtful price. */
 export function formatEstimate(pence: Pence, approximate: boolean): string {
-  return `${approximate ? 'about ' : ''}${formatMoney(pence)}`;
+  return `${approximate ? 'about ' : ''}${formatPence(pence)}`;
 }
 
 /** An amount as it goes back into a field for editing: "15" or "10.99". */

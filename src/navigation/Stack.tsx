@@ -4,21 +4,21 @@ import { useReducedMotion } from '../context/MotionContext';
 import { ApplicationEditorScreen } from '../screens/applicationEditor/ApplicationEditorScreen';
 import { AddFundScreen } from '../screens/applications/AddFundScreen';
 import { ApplicationsScreen } from '../screens/applications/ApplicationsScreen';
+import { SubscriptionAuditScreen } from '../screens/audit/SubscriptionAuditScreen';
 import { BursaryDetailScreen } from '../screens/bursaries/BursaryDetailScreen';
-import { EditProfileScreen } from '../screens/profile/EditProfileScreen';
+import { DiscountDetailScreen } from '../screens/discounts/DiscountDetailScreen';
 import { EmergencyScreen } from '../screens/emergency/EmergencyScreen';
 import { GuideScreen } from '../screens/emergency/GuideScreen';
-import { DiscountDetailScreen } from '../screens/discounts/DiscountDetailScreen';
-import { AboutScreen } from '../screens/settings/AboutScreen';
-import { SettingsScreen } from '../screens/settings/SettingsScreen';
-import { ProfileSetupScreen } from '../screens/onboarding/ProfileSetupScreen';
-import { WelcomeScreen } from '../screens/onboarding/WelcomeScreen';
-import { SubscriptionAuditScreen } from '../screens/audit/SubscriptionAuditScreen';
 import { ScanHistoryScreen } from '../screens/history/ScanHistoryScreen';
 import { MakeItLastScreen } from '../screens/makeItLast/MakeItLastScreen';
+import { ProfileSetupScreen } from '../screens/onboarding/ProfileSetupScreen';
+import { WelcomeScreen } from '../screens/onboarding/WelcomeScreen';
+import { ProfileEditorScreen } from '../screens/profile/ProfileEditorScreen';
 import { RecoveryScreen } from '../screens/recovery/RecoveryScreen';
 import { ScanResultScreen } from '../screens/result/ScanResultScreen';
 import { ScanScreen } from '../screens/scan/ScanScreen';
+import { AboutScreen } from '../screens/settings/AboutScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { HEADER_OPTIONS, screenLayout } from './chrome';
 import type { StackRoutes } from './routes';
 import { Tabs } from './Tabs';
@@ -112,8 +112,8 @@ export function Stack({ firstRoute }: Props): ReactElement {
         options={{ title: 'Add a fund' }}
       />
       <Screen
-        name="EditProfile"
-        component={EditProfileScreen}
+        name="ProfileEditor"
+        component={ProfileEditorScreen}
         options={{ title: 'About you' }}
       />
       <Screen

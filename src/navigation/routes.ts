@@ -30,7 +30,7 @@ export type StackRoutes = {
   Help: undefined;
   Guide: { guideId: string };
   Settings: undefined;
-  EditProfile: undefined;
+  ProfileEditor: undefined;
   About: undefined;
 };
 

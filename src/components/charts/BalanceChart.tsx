@@ -52,6 +52,7 @@ export function BalanceChart({ scans }: Props): ReactElement {
               centred
               numberOfLines={1}
               adjustsFontSizeToFit
+              style={styles.amount}
             >
               {barLabel(scan.shortfall)}
             </AppText>
@@ -67,4 +68,5 @@ export function BalanceChart({ scans }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   labels: { flexDirection: 'row' },
+  amount: { letterSpacing: -0.5 },
 });

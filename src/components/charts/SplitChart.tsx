@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import Svg, { Rect } from 'react-native-svg';
 import { usePalette } from '../../context/PaletteContext';
-import { formatMoney, sum } from '../../domain/money';
+import { formatPence, sum } from '../../domain/money';
 import type { MonthlyFigure } from '../../domain/scan/workings';
 import { listOf } from '../../domain/words';
 import { Column } from '../Column';
@@ -18,12 +18,12 @@ const SMALLEST_VISIBLE_PERCENT = 1.5;
 export function SplitChart({ figures }: Props): ReactElement {
   const palette = usePalette();
   const total = sum(figures.map(figure => figure.monthly));
-  const sentence = `Each month you spend ${listOf(figures.map(({ name, monthly }) => `${formatMoney(monthly)} on ${name.toLowerCase()}`))}.`;
+  const sentence = `Each month you spend ${listOf(figures.map(({ name, monthly }) => `${formatPence(monthly)} on ${name.toLowerCase()}`))}.`;
   return (
     <Column accessible role="img" aria-label={sentence} gap="m">
       {figures.map(({ name, monthly }) => (
         <Column key={name} gap="xs">
-          <FigureRow label={name} figure={formatMoney(monthly)} />
+          <FigureRow label={name} figure={formatPence(monthly)} />
           <Svg width="100%" height={BAR_HEIGHT}>
             <Rect
               width="100%"

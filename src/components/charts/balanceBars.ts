@@ -33,7 +33,9 @@ export function barLabel(balance: Pence): string {
   if (pence > 0 && pence < 100) {
     return `${sign}${pence}p`;
   }
-  return pounds < 1000
-    ? `${sign}£${pounds}`
-    : `${sign}£${Number((pounds / 1000).toPrecision(2))}k`;
+  if (pounds < 1_000) {
+    return `${sign}£${pounds}`;
+  }
+  const thousands = (pounds / 1_000).toFixed(pounds < 10_000 ? 1 : 0);
+  return `${sign}£${Number(thousands)}k`;
 }

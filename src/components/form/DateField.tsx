@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { selectToday } from '../../context/clockSlice';
 import { useServices } from '../../context/ServicesContext';
-import { formatDate, type CalendarDate } from '../../domain/calendar';
+import { formatFullDate, type CalendarDate } from '../../domain/calendar';
 import type { Verdict } from '../../domain/validation';
 import { useStoreSelector } from '../../hooks/useStore';
 import { Labelled } from '../Labelled';
@@ -44,7 +44,7 @@ export function DateField({
       <Tile
         label={label}
         icon="event"
-        value={date && formatDate(date)}
+        value={date && formatFullDate(date)}
         placeholder="Choose a date"
         invalid={fieldState.invalid}
         onPress={() => setPicking(true)}

@@ -1,12 +1,12 @@
-import { formatDate } from '../calendar';
+import { formatFullDate } from '../calendar';
 import { formatPounds } from '../money';
 import {
+  FEE_STATUS_NAMES,
   FLAG_NAMES,
   LEVEL_NAMES,
   NATION_NAMES,
   type Flag,
   type ProfileAnswers,
-  FEE_STATUS_NAMES,
 } from '../profile';
 import { listOf } from '../words';
 import { fitsProfile } from './eligibility';
@@ -41,7 +41,7 @@ function amountRange({ minAmount, maxAmount }: Fund): string | null {
 export function describeDeadline({ deadline }: Fund): string {
   return deadline === null
     ? 'Check dates with the provider'
-    : `Apply by ${formatDate(deadline)}`;
+    : `Apply by ${formatFullDate(deadline)}`;
 }
 
 /** "care leaver, your university, your shortfall" */

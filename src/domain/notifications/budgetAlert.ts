@@ -6,7 +6,7 @@ import {
   toCalendarDate,
   type BudgetMonth,
 } from '../calendar';
-import { formatMoney } from '../money';
+import { formatPence } from '../money';
 import type { Scan } from '../scan/scan';
 import type { Settings } from '../settings';
 import type { LocalNotification } from './notification';
@@ -54,8 +54,8 @@ function needsAlert(scan: Scan, settings: Settings): boolean {
 function projection(scan: Scan): string {
   const balance =
     scan.shortfall < 0
-      ? `${formatMoney(-scan.shortfall)} short`
-      : `with ${formatMoney(scan.shortfall)} left`;
+      ? `${formatPence(-scan.shortfall)} short`
+      : `with ${formatPence(scan.shortfall)} left`;
   return `Going by your scan on ${formatDay(scan.scannedOn)}, you may end the month ${balance}.`;
 }
 

@@ -1,4 +1,4 @@
-import { formatMoney, type Pence } from '../money';
+import { formatPence, type Pence } from '../money';
 
 export type Period = 'week' | 'month' | 'term' | 'year';
 
@@ -42,7 +42,7 @@ export function toWeekly(monthly: Pence): Pence {
 
 /** "£50.00 a week" */
 export function formatAmount({ pence, period }: Amount): string {
-  return `${formatMoney(pence)} a ${period}`;
+  return `${formatPence(pence)} a ${period}`;
 }
 
 /** The sum behind a monthly figure: "£50.00 a week × 52 ÷ 12". */

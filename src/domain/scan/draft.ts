@@ -46,15 +46,22 @@ export function blankDraft(): BudgetDraft {
   };
 }
 
+export function suggestedPriceDraft(
+  service: SubscriptionPrice | undefined,
+  onStudentPlan: boolean,
+): AmountDraft {
+  return {
+    text: service ? toFieldText(suggestedPrice(service, onStudentPlan)) : '',
+    period: 'month',
+  };
+}
+
 export function newSubscriptionDraft(
   service?: SubscriptionPrice,
 ): SubscriptionDraft {
   return {
     name: service?.name ?? '',
-    price: {
-      text: service ? toFieldText(suggestedPrice(service)) : '',
-      period: 'month',
-    },
+    price: suggestedPriceDraft(service, false),
     studentPlan: false,
     unused: false,
   };

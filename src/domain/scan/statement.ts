@@ -1,5 +1,5 @@
-import { formatDate } from '../calendar';
-import { formatMoney } from '../money';
+import { formatFullDate } from '../calendar';
+import { formatPence } from '../money';
 import { isSpreadOverMonths } from './amount';
 import type { Scan } from './scan';
 import {
@@ -16,20 +16,20 @@ export function budgetStatement(scan: Scan): string {
   const paragraphs = [
     [
       'My monthly income and spending',
-      `My own figures, as of ${formatDate(scan.scannedOn)}`,
+      `My own figures, as of ${formatFullDate(scan.scannedOn)}`,
     ],
     [
       'INCOME',
       ...incomeWorkings(scan).map(statementLine),
-      `Total income: ${formatMoney(scan.totalIncome)}`,
+      `Total income: ${formatPence(scan.totalIncome)}`,
     ],
     [
       'SPENDING',
       ...outgoingWorkings(scan).map(statementLine),
-      `Total spending: ${formatMoney(scan.totalOut)}`,
+      `Total spending: ${formatPence(scan.totalOut)}`,
     ],
     [
-      `${balance} each month: ${formatMoney(scan.shortfall)}`,
+      `${balance} each month: ${formatPence(scan.shortfall)}`,
       ...footnotes(scan),
     ],
   ];
@@ -37,7 +37,7 @@ export function budgetStatement(scan: Scan): string {
 }
 
 function statementLine({ name, monthly, working }: WorkedLine): string {
-  const figure = `${formatMoney(monthly)} a month`;
+  const figure = `${formatPence(monthly)} a month`;
   return working === figure
     ? `${name}: ${figure}`
     : `${name}: ${figure} (${working})`;

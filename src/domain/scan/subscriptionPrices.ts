@@ -50,6 +50,13 @@ export function suggestionsFor(
   return search(prices, name, namesOf).slice(0, 4);
 }
 
-export function suggestedPrice(price: SubscriptionPrice): Pence | null {
+/** The price to fill in for the student, or null when they should be asked. */
+export function suggestedPrice(
+  price: SubscriptionPrice,
+  onStudentPlan: boolean,
+): Pence | null {
+  if (onStudentPlan) {
+    return price.studentIsDoubtful ? null : price.studentMonthly;
+  }
   return price.standardIsDoubtful ? null : price.standardMonthly;
 }

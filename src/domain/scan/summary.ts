@@ -1,5 +1,5 @@
 import { addDays, formatDay, type CalendarDate } from '../calendar';
-import { formatMoney, type Pence } from '../money';
+import { formatPence, type Pence } from '../money';
 import { countOf } from '../words';
 import { toWeekly } from './amount';
 import type { Scan } from './scan';
@@ -15,14 +15,14 @@ export function standingOf(balance: Pence): Standing {
 
 /** "£63.82 short", "£72.34 left over" */
 export function describeBalance(balance: Pence): string {
-  return `${formatMoney(Math.abs(balance))} ${balance < 0 ? 'short' : 'left over'}`;
+  return `${formatPence(Math.abs(balance))} ${balance < 0 ? 'short' : 'left over'}`;
 }
 
 export function describeWeek({ shortfall }: Scan): string {
   if (shortfall === 0) {
     return 'What comes in exactly covers what goes out.';
   }
-  return `That is ${formatMoney(toWeekly(Math.abs(shortfall)))} a week ${shortfall < 0 ? 'short' : 'left over'}.`;
+  return `That is ${formatPence(toWeekly(Math.abs(shortfall)))} a week ${shortfall < 0 ? 'short' : 'left over'}.`;
 }
 
 /** Null when the money lasts the month. The date is given only while it is ahead. */
@@ -36,7 +36,10 @@ export function describeRunningOut(
   const emptyOn = addDays(scan.monthStart, scan.daysUntilEmpty);
   const counted = `Counted from the start of a ${scan.daysInMonth}-day month`;
   return {
-    headline: `Money runs out in ${countOf(scan.daysUntilEmpty, 'day')}`,
+    headline:
+      scan.daysUntilEmpty === 0
+        ? 'Money runs out on the first day'
+        : `Money runs out in ${countOf(scan.daysUntilEmpty, 'day')}`,
     detail:
       emptyOn > today
         ? `${counted}, that is around ${formatDay(emptyOn)}.`
@@ -50,5 +53,5 @@ export function describeChange(scan: Scan, previous: Scan): string {
   if (change === 0) {
     return `The same as ${lastScan}.`;
   }
-  return `${formatMoney(Math.abs(change))} a month ${change > 0 ? 'better' : 'worse'} off than ${lastScan}.`;
+  return `${formatPence(Math.abs(change))} a month ${change > 0 ? 'better' : 'worse'} off than ${lastScan}.`;
 }

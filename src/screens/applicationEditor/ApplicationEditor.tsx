@@ -15,7 +15,7 @@ import { HistoryCard } from './HistoryCard';
 import { NextStepCard } from './NextStepCard';
 import { RejectionCard } from './RejectionCard';
 import { ReminderCard } from './ReminderCard';
-import { StatusCard } from './StatusCard';
+import { StatusPicker } from './StatusPicker';
 import { useApplicationForm } from './useApplicationForm';
 
 interface Props {
@@ -39,7 +39,7 @@ export function ApplicationEditor({ application }: Props): ReactElement {
       >
         <Intro title={application.name} text={application.provider} />
         <NextStepCard application={application} />
-        <StatusCard
+        <StatusPicker
           application={application}
           onMove={moveTo.run}
           onUndo={undo.run}

@@ -6,7 +6,7 @@ import {
   type Status,
   type StatusChange,
 } from '../../domain/applications/application';
-import { formatDate } from '../../domain/calendar';
+import { formatFullDate } from '../../domain/calendar';
 
 interface Props {
   history: StatusChange[];
@@ -30,7 +30,7 @@ export function HistoryCard({ history }: Props): ReactElement {
           <FigureRow
             key={index}
             label={label}
-            figure={formatDate(on)}
+            figure={formatFullDate(on)}
             tone="muted"
           />
         );

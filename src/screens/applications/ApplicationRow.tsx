@@ -8,7 +8,7 @@ import { SwipeToDelete } from '../../components/SwipeToDelete';
 import { Tappable } from '../../components/Tappable';
 import type { Entry } from '../../domain/applications/overview';
 import { changeStatus } from '../../domain/applications/status';
-import { formatMoney } from '../../domain/money';
+import { formatPence } from '../../domain/money';
 import { useStack } from '../../navigation/useStack';
 import { NATURAL_NEXT } from './naturalNext';
 import { StepLine } from './StepLine';
@@ -42,7 +42,7 @@ export function ApplicationRow({
                 strong
                 icon="check-circle"
                 tone="surplus"
-                text={`${formatMoney(awarded)} awarded`}
+                text={`${formatPence(awarded)} awarded`}
               />
             )}
             {status === 'rejected' && (

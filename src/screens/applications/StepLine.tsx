@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { IconLine } from '../../components/IconLine';
 import type { IconName } from '../../components/Icon';
+import { IconLine } from '../../components/IconLine';
 import { isUrgent, type NextStep } from '../../domain/applications/nextStep';
 
 interface Props {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
+import { balanceTone } from '../../components/balanceTone';
 import { Card } from '../../components/Card';
 import { FigureRow } from '../../components/FigureRow';
-import { balanceTone } from '../../components/balanceTone';
 import type { Overview } from '../../domain/applications/overview';
-import { formatMoney } from '../../domain/money';
+import { formatPence } from '../../domain/money';
 
 interface Props {
   overview: Overview;
@@ -17,13 +17,13 @@ export function TotalsCard({
       <FigureRow
         total
         label="Requested, undecided"
-        figure={formatMoney(undecided)}
+        figure={formatPence(undecided)}
       />
       <FigureRow
         total
         label="Awarded so far"
         detail={awarded > 0 ? 'Not added to your monthly income' : undefined}
-        figure={formatMoney(awarded)}
+        figure={formatPence(awarded)}
         tone={balanceTone(awarded)}
       />
     </Card>

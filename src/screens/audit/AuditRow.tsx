@@ -7,7 +7,7 @@ import { LinkButton } from '../../components/LinkButton';
 import { SwitchRow } from '../../components/SwitchRow';
 import { changeSubscription } from '../../context/scansSlice';
 import { useServices } from '../../context/ServicesContext';
-import { formatEstimate, formatMoney } from '../../domain/money';
+import { formatEstimate, formatPence } from '../../domain/money';
 import { formatAmount } from '../../domain/scan/amount';
 import {
   markSwitched,
@@ -46,7 +46,7 @@ export function AuditRow({ subscription, position }: Props): ReactElement {
       <FigureRow
         label="Monthly cost"
         detail={price.period === 'month' ? undefined : formatAmount(price)}
-        figure={formatMoney(cost)}
+        figure={formatPence(cost)}
       />
       {studentPlan ? (
         <AppText tone="surplus">You are on the student plan.</AppText>

@@ -4,7 +4,7 @@ import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
 import { FigureRow } from '../../components/FigureRow';
 import { useServices } from '../../context/ServicesContext';
-import { formatMoney } from '../../domain/money';
+import { formatPence } from '../../domain/money';
 import { monthlySubscriptions } from '../../domain/scan/budget';
 import { subscriptionSavings } from '../../domain/scan/leaks';
 import type { Scan } from '../../domain/scan/scan';
@@ -23,14 +23,14 @@ export function AuditTotals({ scan }: Props): ReactElement {
     <Card title="Each month" icon="subscriptions">
       <FigureRow
         label="Subscriptions"
-        figure={formatMoney(monthlySubscriptions(scan))}
+        figure={formatPence(monthlySubscriptions(scan))}
       />
-      <FigureRow label="All outgoings" figure={formatMoney(scan.totalOut)} />
+      <FigureRow label="All outgoings" figure={formatPence(scan.totalOut)} />
       <Divider />
       <FigureRow
         total
         label={scan.shortfall < 0 ? 'Shortfall' : 'Surplus'}
-        figure={formatMoney(scan.shortfall)}
+        figure={formatPence(scan.shortfall)}
         tone={balanceTone(scan.shortfall)}
       />
       {saving > 0 && scan.subscriptions.length > 1 && (

@@ -10,8 +10,8 @@ import type { State } from '../../context/store';
 import type { Student } from '../../domain/funds/matching';
 import { useStoreSelector } from '../../hooks/useStore';
 import { useStack } from '../../navigation/useStack';
-import { MatchList } from './MatchList';
 import { TrackerLink } from '../applications/TrackerLink';
+import { MatchList } from './MatchList';
 
 const selectStudent = createSelector(
   [(state: State) => state.profile, selectLatestScan, selectToday],
@@ -41,7 +41,7 @@ export function BursariesScreen(): ReactElement {
       >
         <Button
           label="Complete your profile"
-          onPress={() => navigation.navigate('EditProfile')}
+          onPress={() => navigation.navigate('ProfileEditor')}
         />
       </Spotlight>
     </Page>

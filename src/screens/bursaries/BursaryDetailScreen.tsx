@@ -7,6 +7,7 @@ import { Intro } from '../../components/Intro';
 import { Page } from '../../components/Page';
 import { useServices } from '../../context/ServicesContext';
 import { fromCatalogue } from '../../domain/applications/tracking';
+import { rowById } from '../../domain/catalogue';
 import {
   conditionsToCheck,
   describeAmount,
@@ -15,7 +16,6 @@ import {
 import { countOf } from '../../domain/words';
 import { useStoreSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
-import { rowById } from '../../domain/catalogue';
 import { DocumentsCard } from './DocumentsCard';
 import { FundLink } from './FundLink';
 import { FundTags } from './FundTags';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { CardTitle } from '../../components/CardTitle';
-import { IconLine } from '../../components/IconLine';
 import { Column } from '../../components/Column';
+import { IconLine } from '../../components/IconLine';
 import { Tappable } from '../../components/Tappable';
 import type { Match, Student } from '../../domain/funds/matching';
 import {

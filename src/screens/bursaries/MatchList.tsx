@@ -8,9 +8,9 @@ import { Notice } from '../../components/Notice';
 import { Spotlight } from '../../components/Spotlight';
 import type { Student } from '../../domain/funds/matching';
 import { countOf } from '../../domain/words';
+import { TrackerLink } from '../applications/TrackerLink';
 import { FundFilters } from './FundFilters';
 import { MatchCard } from './MatchCard';
-import { TrackerLink } from '../applications/TrackerLink';
 import { UnlistedHardshipCard } from './UnlistedHardshipCard';
 import { ALL_MATCHES, ALL_NATIONAL, useFundSearch } from './useFundSearch';
 

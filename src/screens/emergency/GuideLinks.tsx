@@ -19,7 +19,7 @@ export function GuideLinks(): ReactElement {
   const { guides } = useServices().catalogue;
   return (
     <Card title="What to do, step by step">
-      <Column>
+      <Column gap="xs">
         {guides.map(({ id, title }) => (
           <LinkRow
             key={id}

@@ -24,7 +24,7 @@ export const SECTION_NAMES: Record<Section, { short: string; full: string }> = {
   hardship: { short: 'Hardship', full: 'Hardship funds' },
   foodbank: { short: 'Food', full: 'Food banks' },
   debt: { short: 'Debt', full: 'Debt advice' },
-  crisis: { short: 'Crisis lines', full: 'Someone to talk to' },
+  crisis: { short: 'Crisis', full: 'Someone to talk to' },
 };
 
 export function HelpSection({

@@ -3,7 +3,7 @@ import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { ListPage } from '../../components/ListPage';
 import { showToast } from '../../components/showToast';
 import { deleteScan, loadAllScans } from '../../context/scansSlice';
-import { formatDate } from '../../domain/calendar';
+import { formatFullDate } from '../../domain/calendar';
 import type { Scan } from '../../domain/scan/scan';
 import { useStoreDispatch, useStoreSelector } from '../../hooks/useStore';
 import { useTask } from '../../hooks/useTask';
@@ -39,7 +39,7 @@ export function ScanHistoryScreen(): ReactElement {
       {toDelete && (
         <ConfirmDialog
           title="Delete this scan?"
-          message={`Your scan from ${formatDate(toDelete.scannedOn)} will be gone for good.`}
+          message={`Your scan from ${formatFullDate(toDelete.scannedOn)} will be gone for good.`}
           confirmLabel="Delete"
           onConfirm={() => remove.run(toDelete)}
           onCancel={() => setToDelete(null)}

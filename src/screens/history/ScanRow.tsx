@@ -6,8 +6,8 @@ import { Column } from '../../components/Column';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { Tappable } from '../../components/Tappable';
-import { formatDate } from '../../domain/calendar';
-import { formatMoney } from '../../domain/money';
+import { formatFullDate } from '../../domain/calendar';
+import { formatPence } from '../../domain/money';
 import type { Scan } from '../../domain/scan/scan';
 import { describeBalance } from '../../domain/scan/summary';
 import { useStack } from '../../navigation/useStack';
@@ -19,7 +19,7 @@ interface Props {
 
 export function ScanRow({ scan, onDelete }: Props): ReactElement {
   const navigation = useStack();
-  const date = formatDate(scan.scannedOn);
+  const date = formatFullDate(scan.scannedOn);
   return (
     <Card>
       <Row>
@@ -34,7 +34,7 @@ export function ScanRow({ scan, onDelete }: Props): ReactElement {
               {describeBalance(scan.shortfall)}
             </AppText>
             <AppText variant="small" tone="muted">
-              {formatMoney(scan.totalIncome)} in, {formatMoney(scan.totalOut)}{' '}
+              {formatPence(scan.totalIncome)} in, {formatPence(scan.totalOut)}{' '}
               out
             </AppText>
           </Tappable>

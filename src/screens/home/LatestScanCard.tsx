@@ -3,7 +3,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Row } from '../../components/Row';
-import { formatDate } from '../../domain/calendar';
+import { formatFullDate } from '../../domain/calendar';
 import type { Scan } from '../../domain/scan/scan';
 import { useStack } from '../../navigation/useStack';
 import { BalanceSummary } from '../result/BalanceSummary';
@@ -31,7 +31,7 @@ export function LatestScanCard({ scan }: Props): ReactElement {
         />
       </Row>
       <AppText variant="small" tone="muted" centred>
-        From your scan on {formatDate(scan.scannedOn)}
+        From your scan on {formatFullDate(scan.scannedOn)}
       </AppText>
     </Card>
   );

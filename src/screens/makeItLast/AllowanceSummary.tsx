@@ -3,7 +3,7 @@ import { AppText } from '../../components/AppText';
 import { Column } from '../../components/Column';
 import { EmergencyButton } from '../../components/EmergencyButton';
 import { formatDay } from '../../domain/calendar';
-import { formatMoney } from '../../domain/money';
+import { formatPence } from '../../domain/money';
 import { allowanceOf, type SpendingPlan } from '../../domain/spendingPlan';
 import { countOf } from '../../domain/words';
 
@@ -19,7 +19,7 @@ export function AllowanceSummary({ plan }: Props): ReactElement {
       {allowance.kind === 'daily' ? (
         <Column accessible>
           <AppText variant="title">
-            {formatMoney(allowance.perDay)} a day
+            {formatPence(allowance.perDay)} a day
           </AppText>
           <AppText>
             for the {countOf(allowance.days, 'day')} to your payment on {payday}
@@ -28,7 +28,7 @@ export function AllowanceSummary({ plan }: Props): ReactElement {
       ) : (
         <Column accessible>
           <AppText variant="title" tone="shortfall">
-            {formatMoney(allowance.missing)} missing
+            {formatPence(allowance.missing)} missing
           </AppText>
           <AppText>to cover the bills due before {payday}</AppText>
         </Column>

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { balanceTone } from '../../components/balanceTone';
 import { Column } from '../../components/Column';
 import { Divider } from '../../components/Divider';
 import { FigureRow } from '../../components/FigureRow';
-import { formatMoney } from '../../domain/money';
+import { formatPence } from '../../domain/money';
 import type { Scan } from '../../domain/scan/scan';
 import {
   describeWeek,
@@ -22,7 +23,11 @@ const HEADLINES: Record<Standing, string> = {
   even: 'You break even',
 };
 
+// "−£9,999.99" is the longest figure that fits the smallest phone at full size.
+const FULL_SIZE_LENGTH = 10;
+
 export function BalanceSummary({ scan }: Props): ReactElement {
+  const balance = formatPence(scan.shortfall);
   return (
     <>
       <Column accessible>
@@ -35,16 +40,21 @@ export function BalanceSummary({ scan }: Props): ReactElement {
           centred
           numberOfLines={1}
           adjustsFontSizeToFit
+          style={balance.length > FULL_SIZE_LENGTH && styles.longBalance}
         >
-          {formatMoney(scan.shortfall)}
+          {balance}
         </AppText>
         <AppText tone="muted" centred>
           {describeWeek(scan)}
         </AppText>
       </Column>
       <Divider />
-      <FigureRow label="Income" figure={formatMoney(scan.totalIncome)} />
-      <FigureRow label="Outgoings" figure={formatMoney(scan.totalOut)} />
+      <FigureRow label="Income" figure={formatPence(scan.totalIncome)} />
+      <FigureRow label="Outgoings" figure={formatPence(scan.totalOut)} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  longBalance: { fontSize: 36 },
+});

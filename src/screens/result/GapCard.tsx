@@ -6,7 +6,7 @@ import { Card } from '../../components/Card';
 import { Column } from '../../components/Column';
 import { EmergencyButton } from '../../components/EmergencyButton';
 import { FigureRow } from '../../components/FigureRow';
-import { formatMoney } from '../../domain/money';
+import { formatPence } from '../../domain/money';
 import type { Scan } from '../../domain/scan/scan';
 import { useStack } from '../../navigation/useStack';
 import { LeakList } from './LeakList';
@@ -31,7 +31,7 @@ export function GapCard({ scan, isLatest }: Props): ReactElement {
         <FigureRow
           total
           label={isStillShort ? 'Still short' : 'Left over after savings'}
-          figure={formatMoney(Math.abs(afterSavings))}
+          figure={formatPence(Math.abs(afterSavings))}
           tone={balanceTone(afterSavings)}
         />
       )}

@@ -6,7 +6,7 @@ import { Column } from '../../components/Column';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { ShareBudgetButton } from '../../components/ShareBudgetButton';
-import { formatDate } from '../../domain/calendar';
+import { formatFullDate } from '../../domain/calendar';
 import { describeBalance, describeChange } from '../../domain/scan/summary';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useStoreSelector } from '../../hooks/useStore';
@@ -47,7 +47,7 @@ export function ScanResultScreen({
       {!isLatest && (
         <Notice
           icon="history"
-          text={`This is an earlier scan, from ${formatDate(scan.scannedOn)}.`}
+          text={`This is an earlier scan, from ${formatFullDate(scan.scannedOn)}.`}
         />
       )}
       <Card>

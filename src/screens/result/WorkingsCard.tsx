@@ -5,7 +5,7 @@ import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
 import { FigureRow } from '../../components/FigureRow';
 import { Fold } from '../../components/Fold';
-import { formatMoney } from '../../domain/money';
+import { formatPence } from '../../domain/money';
 import type { Scan } from '../../domain/scan/scan';
 import {
   incomeWorkings,
@@ -25,20 +25,20 @@ export function WorkingsCard({ scan }: Props): ReactElement {
         <FigureRow
           total
           label="Total income"
-          figure={formatMoney(scan.totalIncome)}
+          figure={formatPence(scan.totalIncome)}
         />
         <Divider />
         {outgoingWorkings(scan).map(workedRow)}
         <FigureRow
           total
           label="Total outgoings"
-          figure={formatMoney(scan.totalOut)}
+          figure={formatPence(scan.totalOut)}
         />
         <Divider />
         <FigureRow
           total
           label="Income less outgoings"
-          figure={formatMoney(scan.shortfall)}
+          figure={formatPence(scan.shortfall)}
           tone={balanceTone(scan.shortfall)}
         />
         <AppText variant="small" tone="muted">
@@ -59,7 +59,7 @@ function workedRow(
       key={index}
       label={name}
       detail={working}
-      figure={formatMoney(monthly)}
+      figure={formatPence(monthly)}
     />
   );
 }

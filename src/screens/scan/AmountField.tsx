@@ -3,7 +3,7 @@ import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { choicesOf } from '../../components/choice';
 import { MoneyField } from '../../components/form/MoneyField';
 import { Segments } from '../../components/Segments';
-import { formatMoney } from '../../domain/money';
+import { formatPence } from '../../domain/money';
 import { toMonthly, type Period } from '../../domain/scan/amount';
 import {
   toAmount,
@@ -65,7 +65,7 @@ export function AmountField({
       name={`${name}.text`}
       label={label}
       check={() => check(getValues(name), monthsToLast)}
-      hint={showsMonthly ? `${formatMoney(monthly)} a month` : hint}
+      hint={showsMonthly ? `${formatPence(monthly)} a month` : hint}
       beside={
         <Segments
           label={`${label} period`}

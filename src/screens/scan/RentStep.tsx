@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
-import { SwitchField } from '../../components/form/SwitchField';
+import { useController } from 'react-hook-form';
+import { SwitchRow } from '../../components/SwitchRow';
 import type { BudgetDraft } from '../../domain/scan/draft';
 import { LineField } from './LineField';
 import { MonthsToLastField } from './MonthsToLastField';
@@ -10,9 +10,10 @@ interface Props {
 }
 
 export function RentStep({ autoFocus }: Props): ReactElement {
-  const includesBills = useWatch<BudgetDraft, 'rentIncludesBills'>({
-    name: 'rentIncludesBills',
-  });
+  const { value: includesBills, onChange } = useController<
+    BudgetDraft,
+    'rentIncludesBills'
+  >({ name: 'rentIncludesBills' }).field;
   return (
     <>
       <LineField
@@ -21,10 +22,11 @@ export function RentStep({ autoFocus }: Props): ReactElement {
         autoFocus={autoFocus}
       />
       <MonthsToLastField under="rent" />
-      <SwitchField
-        name="rentIncludesBills"
+      <SwitchRow
         label="Rent includes bills"
         hint="It usually does in halls."
+        value={includesBills}
+        onChange={onChange}
       />
       {!includesBills && (
         <LineField

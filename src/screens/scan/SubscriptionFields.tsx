@@ -3,18 +3,17 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
-import { SwitchField } from '../../components/form/SwitchField';
 import { TextField } from '../../components/form/TextField';
 import { IconButton } from '../../components/IconButton';
+import { SwitchRow } from '../../components/SwitchRow';
 import { useServices } from '../../context/ServicesContext';
-import { toFieldText } from '../../domain/money';
 import {
   checkSubscriptionName,
   checkSubscriptionPrice,
 } from '../../domain/scan/checks';
-import type { BudgetDraft } from '../../domain/scan/draft';
+import { suggestedPriceDraft, type BudgetDraft } from '../../domain/scan/draft';
 import {
-  suggestedPrice,
+  priceByName,
   suggestionsFor,
   type SubscriptionPrice,
 } from '../../domain/scan/subscriptionPrices';
@@ -29,22 +28,34 @@ export function SubscriptionFields({ index, onRemove }: Props): ReactElement {
   const path = `subscriptions.${index}` as const;
   const prices = useServices().catalogue.subscriptionPrices;
   const { control, setValue } = useFormContext<BudgetDraft>();
-  const [name = '', priceText] = useWatch({
+  // A row that is being removed is drawn once more, without its values.
+  const [name = '', priceText, studentPlan] = useWatch({
     control,
-    name: [`${path}.name`, `${path}.price.text`],
+    name: [`${path}.name`, `${path}.price.text`, `${path}.studentPlan`],
   });
   const suggestions = suggestionsFor(prices, name);
 
+  /** Replaces only a blank price or one that we filled in: the student's own always wins. */
+  function suggestPrice(
+    service: SubscriptionPrice | undefined,
+    onStudentPlan: boolean,
+  ): void {
+    const ours = suggestedPriceDraft(priceByName(prices, name), studentPlan);
+    const { text, period } = suggestedPriceDraft(service, onStudentPlan);
+    if (text !== '' && (priceText === '' || priceText === ours.text)) {
+      setValue(`${path}.price.period`, period);
+      setValue(`${path}.price.text`, text, { shouldValidate: true });
+    }
+  }
+
   function pick(service: SubscriptionPrice): void {
     setValue(`${path}.name`, service.name, { shouldValidate: true });
-    const price = suggestedPrice(service);
-    // The student's own price always wins.
-    if (priceText === '' && price !== null) {
-      setValue(`${path}.price.period`, 'month');
-      setValue(`${path}.price.text`, toFieldText(price), {
-        shouldValidate: true,
-      });
-    }
+    suggestPrice(service, studentPlan);
+  }
+
+  function changePlan(onStudentPlan: boolean): void {
+    setValue(`${path}.studentPlan`, onStudentPlan, { shouldDirty: true });
+    suggestPrice(priceByName(prices, name), onStudentPlan);
   }
 
   return (
@@ -82,7 +93,12 @@ export function SubscriptionFields({ index, onRemove }: Props): ReactElement {
         check={checkSubscriptionPrice}
         hint={priceText === '' ? 'What do you pay?' : undefined}
       />
-      <SwitchField name={`${path}.studentPlan`} label="Student plan already" />
+      <SwitchRow
+        label="Student plan already"
+        hint={studentPlan ? 'Check that the price is what you pay.' : undefined}
+        value={studentPlan}
+        onChange={changePlan}
+      />
     </Card>
   );
 }

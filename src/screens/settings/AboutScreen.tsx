@@ -5,7 +5,7 @@ import { Card } from '../../components/Card';
 import { Intro } from '../../components/Intro';
 import { Page } from '../../components/Page';
 import { useServices } from '../../context/ServicesContext';
-import { formatDate } from '../../domain/calendar';
+import { formatFullDate } from '../../domain/calendar';
 
 export function AboutScreen(): ReactElement {
   const { compiledOn } = useServices().catalogue;
@@ -26,8 +26,8 @@ export function AboutScreen(): ReactElement {
       <Card title="Funds, prices and helplines" icon="menu-book">
         <AppText tone="muted">
           Our catalogue was compiled from public pages on{' '}
-          {formatDate(compiledOn)}, and changes only when you update the app.
-          Some details will be out of date, so check with the provider.
+          {formatFullDate(compiledOn)}, and changes only when you update the
+          app. Some details will be out of date, so check with the provider.
         </AppText>
       </Card>
       <Card title="Information, not advice" icon="info-outline">

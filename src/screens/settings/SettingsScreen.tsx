@@ -22,7 +22,7 @@ export function SettingsScreen({
           icon="person-outline"
           label="Edit profile"
           hint={universityName ?? 'Not filled in yet'}
-          onPress={() => navigation.navigate('EditProfile')}
+          onPress={() => navigation.navigate('ProfileEditor')}
         />
         <Divider />
         <MonthStartRow />

@@ -36,5 +36,5 @@ export function IosDatePicker({
 }
 
 const styles = StyleSheet.create({
-  calendar: { alignSelf: 'center' },
+  calendar: { alignSelf: 'center', maxWidth: '100%' },
 });

@@ -20,6 +20,8 @@ export async function openRepository(db: SqlDatabase): Promise<Repository> {
     throw new Error(`The database is damaged: ${health}`);
   }
   await db.query('PRAGMA foreign_keys = ON');
+  // Otherwise a deleted note stays readable in the file.
+  await db.query('PRAGMA secure_delete = ON');
   await migrate(db, version);
   return createSqliteRepository(db);
 }

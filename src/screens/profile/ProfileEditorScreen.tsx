@@ -3,9 +3,9 @@ import type { ScreenProps } from '../../navigation/routes';
 import { ProfileForm } from './ProfileForm';
 import { useProfileForm } from './useProfileForm';
 
-export function EditProfileScreen({
+export function ProfileEditorScreen({
   navigation,
-}: ScreenProps<'EditProfile'>): ReactElement {
+}: ScreenProps<'ProfileEditor'>): ReactElement {
   return (
     <ProfileForm
       {...useProfileForm(navigation.goBack)}

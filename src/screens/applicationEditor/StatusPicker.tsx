@@ -32,7 +32,7 @@ const MEANINGS: Record<Status, string> = {
   withdrawn: 'You decided not to go on with it.',
 };
 
-export function StatusCard({
+export function StatusPicker({
   application,
   onMove,
   onUndo,
