@@ -56,6 +56,11 @@ it('names an icon that the Android project has', async () => {
   ).toBe(true);
 });
 
+it('asks for a sound, which is off unless asked for', async () => {
+  expect((await schedule()).notification.ios.sound).toBe('default');
+  expect(notifee.createChannel.mock.lastCall[0].sound).toBe('default');
+});
+
 it('opens the app when pressed', async () => {
   expect((await schedule()).notification.android.pressAction).toEqual({
     id: 'default',

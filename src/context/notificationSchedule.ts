@@ -1,11 +1,15 @@
 import { shallowEqual } from 'react-redux';
-import type { LocalNotification } from '../domain/notifications/notification';
-import { wantedNotifications } from '../domain/notifications/wanted';
+import {
+  wantedNotifications,
+  type Wanted,
+} from '../domain/notifications/wanted';
 import type { Notifier } from '../services/notifier';
 import type { Services } from '../services/services';
 import { permissionRead, schedulingEnded } from './notificationsSlice';
 import { createQueue } from './queue';
 import type { AppStore, State } from './store';
+
+const NOTHING: Wanted = { upcoming: [], idsToKeep: [] };
 
 /**
  * Makes the phone's pending notifications agree with the state after every
@@ -27,7 +31,7 @@ export function keepNotificationsScheduled(
       // Without the data there is no telling what is wanted, so nothing is touched.
       if (state.startup.status === 'ready') {
         await setPending(
-          permitted ? wantedNotifications(state, clock.now()) : [],
+          permitted ? wantedNotifications(state, clock.now()) : NOTHING,
         );
       }
       store.dispatch(schedulingEnded({ failed: false }));
@@ -61,15 +65,14 @@ function scheduleInputs(state: State): unknown[] {
  */
 function createScheduler(
   notifier: Notifier,
-): (wanted: LocalNotification[]) => Promise<void> {
+): (wanted: Wanted) => Promise<void> {
   const sent = new Map<string, string>();
-  return async wanted => {
+  return async ({ upcoming, idsToKeep }) => {
     const pendingIds = await notifier.pendingIds();
-    const wantedIds = wanted.map(notification => notification.id);
-    for (const id of pendingIds.filter(each => !wantedIds.includes(each))) {
+    for (const id of pendingIds.filter(each => !idsToKeep.includes(each))) {
       await notifier.cancel(id);
     }
-    for (const notification of wanted) {
+    for (const notification of upcoming) {
       const content = JSON.stringify(notification);
       if (
         !pendingIds.includes(notification.id) ||

@@ -23,9 +23,10 @@ export function budgetAlert(
   if (!scan || !needsAlert(scan, settings)) {
     return null;
   }
+  const time = nextAlertTime(settings, now);
   return {
-    id: 'budget',
-    fireAt: nextAlertTime(settings, now).getTime(),
+    id: `budget-${toCalendarDate(time)}`,
+    fireAt: time.getTime(),
     title: TITLE,
     body: projection(scan),
     target: { kind: 'result' },

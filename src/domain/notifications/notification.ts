@@ -3,7 +3,7 @@ export type NotificationTarget =
   { kind: 'result' } | { kind: 'application'; id: string };
 
 export interface LocalNotification {
-  /** Fixed for each purpose, so that scheduling again replaces the last one. */
+  /** Made from its purpose and day, so that scheduling again replaces the last one. */
   id: string;
   /** Milliseconds since 1970. */
   fireAt: number;

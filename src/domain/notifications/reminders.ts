@@ -29,7 +29,7 @@ export function reminders(
 // The text never names the fund: on a lock screen that could reveal care experience or hardship.
 function reminder(id: string, remindOn: CalendarDate): LocalNotification {
   return {
-    id: `reminder-${id}`,
+    id: `reminder-${id}-${remindOn}`,
     fireAt: atLocalHour(remindOn, REMINDER_HOUR).getTime(),
     title: 'Your reminder for today',
     body: 'Open Termpenny to see your next step.',

@@ -74,7 +74,7 @@ async function schedule({
   fireAt,
 }: LocalNotification): Promise<void> {
   const channel = CHANNELS[target.kind];
-  await notifee.createChannel(channel);
+  await notifee.createChannel({ ...channel, sound: 'default' });
   await notifee.createTriggerNotification(
     {
       id,
@@ -87,7 +87,9 @@ async function schedule({
         color: LIGHT.accent,
         visibility: AndroidVisibility.PRIVATE,
         pressAction: { id: 'default' },
+        sound: 'default',
       },
+      ios: { sound: 'default' },
     },
     {
       type: TriggerType.TIMESTAMP,

@@ -29,7 +29,8 @@ export function createDeviceStorage(): Storage {
       db = open({ name: 'termpenny.sqlite', location: FOLDER });
       // Android's manifest turns backup off, and there this call would never settle.
       if (Platform.OS === 'ios') {
-        await BlobUtil.ios.excludeFromBackupKey(FOLDER);
+        // A failure here is not damage, and the next launch tries again.
+        await BlobUtil.ios.excludeFromBackupKey(FOLDER).catch(() => {});
       }
       return openRepository(asSqlDatabase(db));
     },
