@@ -93,6 +93,7 @@ export function anApplication(details: Partial<Application> = {}): Application {
     provider: 'Sample University',
     url: null,
     fundType: 'hardship',
+    automatic: false,
     decisionWorkingDays: null,
     status,
     appliedOn: null,

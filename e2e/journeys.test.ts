@@ -52,6 +52,17 @@ it('asks to delete an application that is swiped', async () => {
   expect(await app.shows('1 planned, 1 awarded')).toBe(true);
 });
 
+it('removes one subscription, not two, on a double tap', async () => {
+  const app = await openPreview();
+  await app.loadFromPanel('First-year in halls');
+  for (const name of ['Rescan', 'Next', 'Next', 'Next']) {
+    await app.tap(name);
+  }
+  const bins = app.page.getByRole('button', { name: /^Remove/ });
+  await bins.first().dblclick({ delay: 20 });
+  expect(await bins.count()).toBe(1);
+});
+
 it('asks nothing of any other server on a full journey', async () => {
   const app = await openPreview();
   const { tap, type, page } = app;

@@ -52,6 +52,7 @@ export const EVERYTHING = {
     anApplication({
       bursaryId: 'sample-fund',
       url: 'https://example.org/fund',
+      automatic: true,
       decisionWorkingDays: 10,
       appliedOn: '2027-01-05',
       deadline: '2027-02-01',

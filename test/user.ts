@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { DeviceEventEmitter } from 'react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { Card } from '../src/components/Card';
 
 /** Lets saves and other promises finish. */
@@ -16,7 +16,10 @@ export async function press(element) {
 export const tap = (name, role = 'button') =>
   press(screen.getByRole(role, { name }));
 
-export const openTab = name => tap(name, 'tab');
+export const tab = name =>
+  screen.getByRole(Platform.OS === 'ios' ? 'button' : 'tab', { name });
+
+export const openTab = name => press(tab(name));
 
 export const option = (group, name) =>
   within(screen.getByLabelText(group)).getByRole('radio', { name });

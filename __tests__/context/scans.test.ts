@@ -55,3 +55,12 @@ it('changes an alert by overwriting it, never by cancelling first', async () => 
   expect(app.phone.state().pending[0].body).toMatch(/£1\.00 short/);
   expect(cancel).not.toHaveBeenCalled();
 });
+
+it.each([
+  ['replaces a scan from today', '2027-01-04T18:00', 1],
+  ['keeps a scan from an earlier day', '2027-01-05T09:00', 2],
+])('completing a budget %s', async (_, now, count) => {
+  const app = await startStore({ now, data: { scans: [LOW_SCAN] } });
+  await app.run(saveScan(aBudget(), { completing: true }));
+  expect((await app.stored()).scans).toHaveLength(count);
+});

@@ -121,10 +121,10 @@ it('spells out who a fund is for when there is no profile', () => {
 
 it.each([
   [{}, 'Amount not listed'],
-  [{ minAmount: 5_000 }, 'From £50 (undated)'],
+  [{ minAmount: 5_000 }, 'From £50 (year not stated)'],
   [
     { minAmount: 19_962, maxAmount: 19_962, amountPer: 'week' },
-    '£199.62 a week (undated)',
+    '£199.62 a week (year not stated)',
   ],
   [
     {

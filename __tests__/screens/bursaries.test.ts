@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { anApplication, aProfile } from '../../dev/builders';
 import { aFund } from '../../test/funds';
 import { renderApp } from '../../test/renderApp';
-import { button, openTab, tap } from '../../test/user';
+import { button, openTab, pickUniversity, tap } from '../../test/user';
 
 const OWN_HARDSHIP = aFund({
   name: 'Own Hardship Fund',
@@ -22,6 +22,7 @@ async function openBursaries(funds, data = {}) {
 it('asks for a profile when there is none', async () => {
   await openBursaries([aFund()], { profile: null });
   await tap('Complete your profile');
+  await pickUniversity('', /^Other/);
   await tap('Save profile');
   expect(screen.getByText('Sample Fund')).toBeOnTheScreen();
 });
@@ -95,4 +96,18 @@ it('says what to search for when the link is only a home page', async () => {
   await openBursaries([aFund({ linkIsHomePage: true })]);
   await tap(/^Sample Fund/);
   expect(screen.getByText(/Search their site for "Sample Fund"/)).toBeVisible();
+});
+
+it('asks for the home nation when a match depends on it', async () => {
+  await openBursaries([aFund({ homeNations: ['scotland'] })]);
+  expect(button(/Add your home nation/)).toBeOnTheScreen();
+});
+
+it('opens a closed application instead of starting a second one', async () => {
+  await openBursaries([aFund()], {
+    applications: [anApplication({ bursaryId: 'fund', status: 'rejected' })],
+  });
+  await tap(/^Sample Fund/);
+  await tap('Open my application');
+  expect(button('I have appealed')).toBeVisible();
 });

@@ -40,8 +40,16 @@ it('saves every answer of the profile', async () => {
 it('opens the scan after the profile', async () => {
   await renderApp();
   await tap('Skip');
+  await pickUniversity('', /^Other/);
   await tap('Save and continue');
   expect(screen.getByLabelText('Student loan')).toBeVisible();
+});
+
+it('asks for a university that was left blank', async () => {
+  await renderApp();
+  await tap('Skip');
+  await tap('Save and continue');
+  expect(screen.getByRole('alert')).toHaveTextContent(/Choose your university/);
 });
 
 it('offers "Other" when no university matches', async () => {
@@ -75,6 +83,7 @@ it('keeps the answers when the profile cannot be saved', async () => {
     .spyOn(storage.repository, 'saveProfile')
     .mockRejectedValue(new Error('disk full'));
   await tap('Skip');
+  await pickUniversity('', /^Other/);
   await tap('Parent', 'checkbox');
   await tap('Save and continue');
 

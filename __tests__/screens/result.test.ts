@@ -29,9 +29,11 @@ it('shows a shortfall in red', async () => {
 
 it('announces the result', async () => {
   await openResult(SHORT_BUDGET);
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
-    'Your result: £227.66 short each month.',
-  );
+  expect(
+    AccessibilityInfo.announceForAccessibilityWithOptions,
+  ).toHaveBeenCalledWith('Your result: £227.66 short each month.', {
+    queue: true,
+  });
 });
 
 it('shows break-even as a plain zero', async () => {

@@ -18,6 +18,7 @@ export interface ButtonProps {
   busy?: boolean;
   /** In a row, shares out the spare width. */
   grow?: boolean;
+  repeatable?: boolean;
 }
 
 export function Button({
@@ -29,15 +30,19 @@ export function Button({
   about,
   busy,
   grow,
+  repeatable,
 }: ButtonProps): ReactElement {
   const palette = usePalette();
   const labelTone = look === 'filled' ? 'onAccent' : tone;
   return (
     <Tappable
+      // Without a label of its own, TalkBack goes on calling the button "busy".
+      aria-label={label}
       accessibilityHint={about}
+      repeatable={repeatable}
       aria-busy={busy}
       disabled={busy}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[
         styles.button,
         look === 'plain' ? styles.plain : { borderColor: palette[tone] },

@@ -30,7 +30,7 @@ export function Chip({
     <Tappable
       role={role}
       aria-checked={checked}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.target}
     >
       <Row gap="xs" style={[styles.chip, colours]}>

@@ -9,9 +9,10 @@ export function ChoiceChips<Value>({
   choices,
   value,
   onChange,
-}: ChoiceProps<Value>): ReactElement {
+  centred,
+}: ChoiceProps<Value> & { centred?: boolean }): ReactElement {
   return (
-    <ChipRow role="radiogroup" aria-label={label}>
+    <ChipRow centred={centred} role="radiogroup" aria-label={label}>
       {choices.map(choice => (
         <Chip
           key={choice.label}

@@ -21,7 +21,7 @@ export function ChoiceDialog<Value>({
 
   return (
     <Dialog title={choices.label} onDismiss={onClose}>
-      <ChoiceChips {...choices} onChange={choose} />
+      <ChoiceChips centred {...choices} onChange={choose} />
       <Button label="Cancel" look="plain" onPress={onClose} />
     </Dialog>
   );

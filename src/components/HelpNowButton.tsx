@@ -7,7 +7,6 @@ export function HelpNowButton(): ReactElement {
   const navigation = useStack();
   return (
     <Button
-      grow
       label="Need help now?"
       look="plain"
       icon="support"

@@ -25,7 +25,7 @@ export function IconButton({
       role={checked === undefined ? 'button' : 'checkbox'}
       aria-label={label}
       aria-checked={checked}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.button}
     >
       <Icon name={icon} tone={tone} size={24} />

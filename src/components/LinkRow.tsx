@@ -10,7 +10,7 @@ interface Props extends RowLabelProps {
 
 export function LinkRow({ onPress, ...label }: Props): ReactElement {
   return (
-    <Tappable onPress={() => onPress()}>
+    <Tappable onPress={onPress}>
       <Row>
         <RowLabel {...label} />
         <Icon name="chevron-right" tone="muted" size={24} />

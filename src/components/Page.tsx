@@ -14,14 +14,14 @@ export interface PageProps {
   /** Stays in view below the scrolling content. */
   footer?: ReactNode;
   scrollRef?: RefObject<ScrollView | null>;
-  onScroll?: ScrollViewProps['onScroll'];
+  scrollEvents?: Pick<ScrollViewProps, 'onScroll' | 'onLayout'>;
 }
 
 export function Page({
   children,
   footer,
   scrollRef,
-  onScroll,
+  scrollEvents,
 }: PageProps): ReactElement {
   const palette = usePalette();
   const padding = usePagePadding();
@@ -30,7 +30,7 @@ export function Page({
     <View style={styles.page}>
       <ScrollView
         ref={scrollRef}
-        onScroll={onScroll}
+        {...scrollEvents}
         scrollEventThrottle={16}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[

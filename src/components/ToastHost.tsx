@@ -28,12 +28,13 @@ const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
   const reducedMotion = useReducedMotion();
-  // Below the header, so that the way back stays in reach.
-  const topOffset = insets.top + 60;
+  // At the top it would cover Emergency's crisis lines. This clears the tab bar and a form's button.
+  const bottomOffset = insets.bottom + 88;
   return (
     <Toast
       config={RENDERERS}
-      topOffset={topOffset}
+      position="bottom"
+      bottomOffset={bottomOffset}
       animationConfig={reducedMotion ? NO_ANIMATION : undefined}
     />
   );

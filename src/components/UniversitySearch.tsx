@@ -38,6 +38,7 @@ export function UniversitySearch({ onPick, onDismiss }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const reducedMotion = useReducedMotion();
   const [query, setQuery] = useState('');
+  const found = results(catalogue.universities, query);
 
   return (
     <Modal
@@ -67,7 +68,8 @@ export function UniversitySearch({ onPick, onDismiss }: Props): ReactElement {
           />
         </Column>
         <FlashList
-          data={[...results(catalogue.universities, query), OTHER]}
+          // Before a search, the end of the list is too far to scroll.
+          data={query === '' ? [OTHER, ...found] : [...found, OTHER]}
           keyExtractor={({ choice }) => choice.universityId ?? 'other'}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { v4 as uuid } from 'uuid';
+import { toCalendarDate } from '../domain/calendar';
 import type { Budget } from '../domain/scan/budget';
 import { createScan, withSubscriptions, type Scan } from '../domain/scan/scan';
 import type { Subscription } from '../domain/scan/subscription';
@@ -13,9 +14,10 @@ export const scansSlice = createSlice({
   initialState: [] as Scan[],
   reducers: {
     loaded: (_, action: PayloadAction<Scan[]>) => action.payload,
-    added: (scans, action: PayloadAction<Scan>) => [action.payload, ...scans],
-    changed: (scans, { payload }: PayloadAction<Scan>) =>
-      scans.map(scan => (scan.id === payload.id ? payload : scan)),
+    latestSaved: (scans, { payload }: PayloadAction<Scan>) => [
+      payload,
+      ...scans.filter(scan => scan.id !== payload.id),
+    ],
     deleted: (scans, action: PayloadAction<string>) =>
       scans.filter(scan => scan.id !== action.payload),
   },
@@ -23,19 +25,26 @@ export const scansSlice = createSlice({
     builder.addCase(dataLoaded, (_, action) => action.payload.scans),
 });
 
-const { loaded, added, changed, deleted } = scansSlice.actions;
+const { loaded, latestSaved, deleted } = scansSlice.actions;
 
-export function saveScan(budget: Budget): Thunk {
+/** A budget that is `completing` a scan from earlier today takes that scan's place. */
+export function saveScan(
+  budget: Budget,
+  { completing = false }: { completing?: boolean } = {},
+): Thunk {
   return (dispatch, getState, { database, catalogue }) =>
     database.run(async repository => {
+      const now = dispatch(readClock());
+      const latest = selectLatestScan(getState());
+      const replaces = completing && latest?.scannedOn === toCalendarDate(now);
       const scan = createScan(budget, {
-        id: uuid(),
-        now: dispatch(readClock()),
+        id: replaces ? latest.id : uuid(),
+        now,
         monthStartDay: getState().settings.monthStartDay,
         prices: catalogue.subscriptionPrices,
       });
       await repository.saveScan(scan);
-      dispatch(added(scan));
+      dispatch(latestSaved(scan));
     });
 }
 
@@ -56,7 +65,7 @@ export function changeSubscription(
         catalogue.subscriptionPrices,
       );
       await repository.saveScan(scan);
-      dispatch(changed(scan));
+      dispatch(latestSaved(scan));
     });
 }
 

@@ -8,6 +8,7 @@ const MAX_ALERT_THRESHOLD: Pence = 1_000_000;
 
 export interface Settings {
   onboarded: boolean;
+  /** Tells the reader of an export which catalogue its ids refer to. */
   catalogueVersion: number | null;
   monthStartDay: number;
   alertsEnabled: boolean;

@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { announce } from '../components/announce';
 
-/** Has the screen reader say `message` when it appears or changes. */
+/** Announces `message` when it appears or changes. */
 export function useAnnouncement(message: string | undefined): void {
   useEffect(() => {
     if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
+      announce(message);
     }
   }, [message]);
 }

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { SPACE } from '../assets/styles/theme';
 import { AppText } from '../components/AppText';
 import { Icon, type IconName } from '../components/Icon';
@@ -39,7 +39,8 @@ export function TabBar({
         return (
           <Tappable
             key={key}
-            role="tab"
+            // iOS has no trait for a tab, so VoiceOver would not call it a control.
+            role={Platform.OS === 'ios' ? 'button' : 'tab'}
             aria-selected={selected}
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={name}

@@ -22,6 +22,7 @@ it.each([
       deadline: '2027-01-16',
     },
   ],
+  ['Automatic: check that it is paid', { automatic: true }],
   ['Ready to apply', { evidence: evidence(true) }],
   ['Due in 3 days', { deadline: '2027-01-11' }],
   ['Due tomorrow', { deadline: '2027-01-09' }],

@@ -40,7 +40,8 @@ it('gives the date the money runs out while it is ahead', () => {
 it('keeps its days, without the date, when read in a later month', () => {
   expect(describeRunningOut(JANUARY_SCAN, '2027-02-10')).toEqual({
     headline: 'Money runs out in 22 days',
-    detail: 'Counted from the start of a 31-day month.',
+    detail:
+      'Counted from the start of a 31-day month, so that day has already come.',
   });
 });
 

@@ -52,6 +52,20 @@ it('refuses a date applied that is in the future', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent(/future/);
 });
 
+it("corrects the name of the student's own fund", async () => {
+  const app = await openEditor();
+  await type('Fund name', 'Church fund');
+  await tap('Save');
+  expect((await app.application()).name).toBe('Church fund');
+});
+
+it('counts the wait from an earlier "Awaiting since"', async () => {
+  await openEditor({ status: 'awaiting' });
+  await pickDate('Awaiting since', '2026-11-20');
+  await tap('Save');
+  expect(screen.getByText('Time to chase')).toBeOnTheScreen();
+});
+
 it('asks before leaving unsaved edits', async () => {
   await openEditor();
   await type('Notes', 'Ring on Monday');
@@ -117,6 +131,15 @@ describe('status', () => {
     expect(screen.getByLabelText('Notes')).toHaveDisplayValue(
       'Not sent after all',
     );
+  });
+
+  it('still guards those edits after an undo', async () => {
+    await openEditor();
+    await tap('Mark as applied');
+    await type('Notes', 'Not sent after all');
+    await tap('Undo last change');
+    await goBack();
+    expect(screen.getByText('Leave without saving?')).toBeVisible();
   });
 
   it('leaves nothing unsaved after undoing an award', async () => {

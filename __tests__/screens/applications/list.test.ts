@@ -7,7 +7,7 @@ import {
 import { anApplication } from '../../../dev/builders';
 import { renderApp } from '../../../test/renderApp';
 import { openTracker } from '../../../test/tracking';
-import { button, row, settle, tap, type } from '../../../test/user';
+import { button, row, settle, tab, tap, type } from '../../../test/user';
 
 async function swipe(translationX) {
   const steps = [State.BEGAN, State.ACTIVE, State.END].map(state => ({
@@ -21,7 +21,7 @@ async function swipe(translationX) {
 it('links to Bursaries when it is empty', async () => {
   await openTracker([]);
   await tap('See bursaries');
-  expect(screen.getByRole('tab', { name: 'Bursaries' })).toBeSelected();
+  expect(tab('Bursaries')).toBeSelected();
 });
 
 it('moves an application on in one tap', async () => {

@@ -37,9 +37,11 @@ describe('bad input', () => {
   });
 
   it('is announced', () => {
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
-      'Job: Use two decimal places at most.',
-    );
+    expect(
+      AccessibilityInfo.announceForAccessibilityWithOptions,
+    ).toHaveBeenCalledWith('Job: Use two decimal places at most.', {
+      queue: true,
+    });
   });
 
   it('loses its message once it is put right', async () => {

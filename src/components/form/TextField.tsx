@@ -1,10 +1,17 @@
-import type { ReactElement, ReactNode } from 'react';
+import {
+  useContext,
+  useEffect,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useController, useFormContext } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import type { Verdict } from '../../domain/validation';
 import { Labelled } from '../Labelled';
 import { Row } from '../Row';
 import { TextBox, type TextBoxProps } from '../TextBox';
+import { KeepInViewContext } from './revealField';
 
 export interface TextFieldProps extends TextBoxProps {
   /** The field's path in the surrounding form. */
@@ -31,6 +38,16 @@ export function TextField({
     rules: { validate: typed => check(typed) },
   });
 
+  const keepInView = useContext(KeepInViewContext);
+  const input = useRef<TextInput | null>(null);
+
+  // The form focuses its first bad field, and this brings the message into view too.
+  useEffect(() => {
+    if (fieldState.invalid && input.current?.isFocused()) {
+      keepInView(input.current);
+    }
+  }, [fieldState.invalid, keepInView]);
+
   function change(typed: string): void {
     field.onChange(typed);
     if (fieldState.invalid) {
@@ -43,7 +60,11 @@ export function TextField({
       <Row wrap>
         <View style={styles.box}>
           <TextBox
-            ref={field.ref}
+            ref={instance => {
+              input.current = instance;
+              field.ref(instance);
+            }}
+            onFocus={() => keepInView(input.current)}
             value={field.value}
             onChangeText={change}
             invalid={fieldState.invalid}

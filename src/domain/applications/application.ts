@@ -44,6 +44,8 @@ export interface Application {
   provider: string;
   url: string | null;
   fundType: FundType;
+  /** The fund pays with no application. */
+  automatic: boolean;
   decisionWorkingDays: number | null;
   status: Status;
   appliedOn: CalendarDate | null;

@@ -2,38 +2,37 @@ import type { CalendarDate } from '../calendar';
 import { penceIn, toFieldText } from '../money';
 import type { Application } from './application';
 import { addEvidence } from './evidence';
-import { changeStatus } from './status';
+import { changeStatus, redateLastChange, statusSince } from './status';
+import { ownFundDetails, type OwnFundDraft } from './tracking';
+
+type UnchangedFields =
+  'status' | 'appliedOn' | 'deadline' | 'remindOn' | 'reference' | 'notes';
 
 /** An application while it is being edited. */
-export interface ApplicationDraft extends Pick<
-  Application,
-  'status' | 'appliedOn' | 'deadline' | 'remindOn' | 'reference' | 'notes'
-> {
+export interface ApplicationDraft
+  extends OwnFundDraft, Pick<Application, UnchangedFields> {
+  statusSince: CalendarDate | null;
   requested: string;
   awarded: string;
   /** A document that has been typed but not yet added to the checklist. */
   newDocument: string;
 }
 
-export function toApplicationDraft({
-  status,
-  appliedOn,
-  deadline,
-  remindOn,
-  reference,
-  notes,
-  requested,
-  awarded,
-}: Application): ApplicationDraft {
+export function toApplicationDraft(application: Application): ApplicationDraft {
   return {
-    status,
-    appliedOn,
-    deadline,
-    remindOn,
-    reference,
-    notes,
-    requested: toFieldText(requested),
-    awarded: toFieldText(awarded),
+    name: application.name,
+    provider: application.provider,
+    link: application.url ?? '',
+    fundType: application.fundType,
+    status: application.status,
+    statusSince: statusSince(application),
+    appliedOn: application.appliedOn,
+    deadline: application.deadline,
+    remindOn: application.remindOn,
+    reference: application.reference,
+    notes: application.notes,
+    requested: toFieldText(application.requested),
+    awarded: toFieldText(application.awarded),
     newDocument: '',
   };
 }
@@ -45,7 +44,8 @@ export function applyDraft(
   today: CalendarDate,
 ): Application {
   const edited = {
-    ...application,
+    ...redateLastChange(application, draft.statusSince ?? today),
+    ...(application.bursaryId === null && ownFundDetails(draft)),
     appliedOn: draft.appliedOn,
     deadline: draft.deadline,
     remindOn: draft.remindOn,

@@ -6,6 +6,7 @@ import {
 } from '../calendar';
 import { countOf } from '../words';
 import type { Application } from './application';
+import { statusSince } from './status';
 
 /** Most pressing first. */
 export const STEP_KINDS = [
@@ -14,6 +15,7 @@ export const STEP_KINDS = [
   'overdue',
   'prepare',
   'wait',
+  'automatic',
 ] as const;
 
 export interface NextStep {
@@ -47,7 +49,7 @@ export function nextStep(
 }
 
 export function isUrgent({ kind }: NextStep): boolean {
-  return kind !== 'prepare' && kind !== 'wait';
+  return kind === 'dueSoon' || kind === 'chase' || kind === 'overdue';
 }
 
 export function workingDaysToDecide({
@@ -64,11 +66,11 @@ export function workingDaysToDecide({
 export function decisionExpectedOn(
   application: Application,
 ): CalendarDate | null {
-  const { status, appliedOn, history } = application;
+  const { status, appliedOn } = application;
   if (status !== 'applied' && status !== 'awaiting') {
     return null;
   }
-  const changedOn = history[history.length - 1].on;
+  const changedOn = statusSince(application);
   const waitingSince =
     status === 'awaiting' ? changedOn : (appliedOn ?? changedOn);
   return addWorkingDays(waitingSince, workingDaysToDecide(application));
@@ -96,7 +98,14 @@ function deadlineStep(
   return { kind: 'dueSoon', text: `Due ${when}`, on };
 }
 
-function preparationStep({ evidence, deadline: on }: Application): NextStep {
+function preparationStep({
+  automatic,
+  evidence,
+  deadline: on,
+}: Application): NextStep {
+  if (automatic) {
+    return { kind: 'automatic', text: 'Automatic: check that it is paid', on };
+  }
   if (evidence.length === 0) {
     return { kind: 'prepare', text: 'Check what you need, then apply', on };
   }

@@ -54,6 +54,22 @@ function appliedOnAfter(
   return application.appliedOn ?? (justSent ? today : null);
 }
 
+/** The day that the application took its current status. */
+export function statusSince({ history }: Application): CalendarDate {
+  return history[history.length - 1].on;
+}
+
+export function redateLastChange(
+  application: Application,
+  on: CalendarDate,
+): Application {
+  const [last] = application.history.slice(-1);
+  return {
+    ...application,
+    history: [...application.history.slice(0, -1), { ...last, on }],
+  };
+}
+
 export function canUndo({ history }: Application): boolean {
   return history.length > 1;
 }

@@ -13,6 +13,7 @@ export interface TrackedFund extends Pick<
   | 'provider'
   | 'url'
   | 'fundType'
+  | 'automatic'
   | 'decisionWorkingDays'
   | 'deadline'
 > {
@@ -27,18 +28,24 @@ export const USUAL_EVIDENCE = [
   'A short account of what changed',
 ];
 
+const NO_KNOWN_TERMS = {
+  automatic: false,
+  decisionWorkingDays: null,
+  deadline: null,
+  documents: [],
+};
+
 export function fromCatalogue(fund: Fund): TrackedFund {
-  const { name, provider, url, decisionWorkingDays, deadline, documents } =
-    fund;
   return {
     bursaryId: fund.id,
     fundType: fund.type,
-    name,
-    provider,
-    url,
-    decisionWorkingDays,
-    deadline,
-    documents,
+    name: fund.name,
+    provider: fund.provider,
+    url: fund.url,
+    automatic: fund.automatic,
+    decisionWorkingDays: fund.decisionWorkingDays,
+    deadline: fund.deadline,
+    documents: fund.documents,
   };
 }
 
@@ -50,22 +57,19 @@ export interface OwnFundDraft extends Pick<
   link: string;
 }
 
-export function fromOwnFund({
-  name,
-  provider,
-  link,
-  fundType,
-}: OwnFundDraft): TrackedFund {
+export function ownFundDetails(
+  draft: OwnFundDraft,
+): Pick<TrackedFund, 'name' | 'provider' | 'url' | 'fundType'> {
   return {
-    bursaryId: null,
-    name: name.trim(),
-    provider: provider.trim(),
-    url: toWebLink(link),
-    fundType,
-    decisionWorkingDays: null,
-    deadline: null,
-    documents: [],
+    name: draft.name.trim(),
+    provider: draft.provider.trim(),
+    url: toWebLink(draft.link),
+    fundType: draft.fundType,
   };
+}
+
+export function fromOwnFund(draft: OwnFundDraft): TrackedFund {
+  return { ...NO_KNOWN_TERMS, ...ownFundDetails(draft), bursaryId: null };
 }
 
 /** The hardship fund that most universities run, for when the catalogue has none that fits. */
@@ -80,9 +84,7 @@ export function unlistedHardshipFund(
       choice.universityId === null ? 'Your university' : choice.universityName,
     url: university?.moneyHelpUrl ?? university?.website ?? null,
     fundType: 'hardship',
-    decisionWorkingDays: null,
-    deadline: null,
-    documents: [],
+    ...NO_KNOWN_TERMS,
   };
 }
 

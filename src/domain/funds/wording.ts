@@ -23,7 +23,7 @@ export function describeAmount(fund: Fund): string {
     fund.amountPer === 'week' || fund.amountPer === 'year'
       ? ` a ${fund.amountPer}`
       : '';
-  return `${range}${period} (${fund.amountYear ?? 'undated'})`;
+  return `${range}${period} (${fund.amountYear ?? 'year not stated'})`;
 }
 
 function amountRange({ minAmount, maxAmount }: Fund): string | null {

@@ -19,7 +19,8 @@ export interface SubscriptionDraft {
   name: string;
   price: AmountDraft;
   studentPlan: boolean;
-  unused: boolean;
+  /** In a rescan, the subscription that this row began as. */
+  previous: Subscription | null;
 }
 
 /** A budget while it is being typed. */
@@ -63,7 +64,7 @@ export function newSubscriptionDraft(
     name: service?.name ?? '',
     price: suggestedPriceDraft(service, false),
     studentPlan: false,
-    unused: false,
+    previous: null,
   };
 }
 
@@ -79,7 +80,7 @@ export function toDraft(budget: Budget, prices: Prices): BudgetDraft {
       name: priceById(prices, each.catalogId)?.name ?? each.name,
       price: { text: toFieldText(each.price.pence), period: each.price.period },
       studentPlan: each.studentPlan,
-      unused: each.unused,
+      previous: each,
     })),
   };
 }
@@ -112,12 +113,16 @@ function toSubscription(
   prices: Prices,
 ): Subscription {
   const service = priceByName(prices, draft.name);
+  const name = service?.name ?? draft.name.trim();
+  // What the audit recorded carries over, unless the row now names something else.
+  const audited = draft.previous?.name === name ? draft.previous : null;
   return {
     catalogId: service?.catalogId ?? null,
-    name: service?.name ?? draft.name.trim(),
+    name,
     price: toAmount(draft.price),
     studentPlan: draft.studentPlan,
-    unused: draft.unused,
-    priceBeforeSwitch: null,
+    unused: audited?.unused ?? false,
+    priceBeforeSwitch:
+      audited && draft.studentPlan ? audited.priceBeforeSwitch : null,
   };
 }

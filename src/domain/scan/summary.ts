@@ -43,7 +43,7 @@ export function describeRunningOut(
     detail:
       emptyOn > today
         ? `${counted}, that is around ${formatDay(emptyOn)}.`
-        : `${counted}.`,
+        : `${counted}, so that day has already come.`,
   };
 }
 

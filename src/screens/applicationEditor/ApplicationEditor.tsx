@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { FormPage } from '../../components/form/FormPage';
 import { LeaveDialog } from '../../components/form/LeaveDialog';
 import { Intro } from '../../components/Intro';
@@ -9,6 +10,7 @@ import {
   type Application,
 } from '../../domain/applications/application';
 import { DeleteApplicationDialog } from '../applications/DeleteApplicationDialog';
+import { OwnFundFields } from '../applications/OwnFundFields';
 import { DetailsCard } from './DetailsCard';
 import { EvidenceCard } from './EvidenceCard';
 import { HistoryCard } from './HistoryCard';
@@ -49,6 +51,11 @@ export function ApplicationEditor({ application }: Props): ReactElement {
         <DetailsCard />
         {isOpen(application.status) && (
           <ReminderCard application={application} />
+        )}
+        {application.bursaryId === null && (
+          <Card title="The fund" icon="account-balance">
+            <OwnFundFields />
+          </Card>
         )}
         <HistoryCard history={application.history} />
         <Button

@@ -40,6 +40,8 @@ function advice({ kind }: NextStep, application: Application): string {
     case 'prepare':
     case 'dueSoon':
       return 'Send every document with your application. Missing evidence holds up a decision.';
+    case 'automatic':
+      return 'There is no form to send. If you meet the conditions and it has not arrived, ask the provider.';
     case 'overdue':
       return 'If they give you more time, change your deadline below.';
     case 'chase':

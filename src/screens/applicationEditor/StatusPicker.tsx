@@ -5,7 +5,9 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { choicesOf } from '../../components/choice';
 import { ChoiceChips } from '../../components/ChoiceChips';
+import { DateField } from '../../components/form/DateField';
 import { MoneyField } from '../../components/form/MoneyField';
+import { selectToday } from '../../context/clockSlice';
 import {
   STATUS_NAMES,
   type Application,
@@ -15,7 +17,8 @@ import { checkAwarded } from '../../domain/applications/checks';
 import type { ApplicationDraft } from '../../domain/applications/draft';
 import { canUndo, NEXT_STATUSES } from '../../domain/applications/status';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { NATURAL_NEXT } from '../applications/naturalNext';
+import { useStoreSelector } from '../../hooks/useStore';
+import { naturalNext } from '../applications/naturalNext';
 
 interface Props {
   application: Application;
@@ -39,8 +42,9 @@ export function StatusPicker({
 }: Props): ReactElement {
   const { control, getValues } = useFormContext<ApplicationDraft>();
   const shown = useController({ control, name: 'status' }).field;
+  const today = useStoreSelector(selectToday);
   const { status } = application;
-  const next = NATURAL_NEXT[status];
+  const next = naturalNext(application);
   useAnnouncement(`Status: ${STATUS_NAMES[status]}`);
 
   return (
@@ -67,6 +71,9 @@ export function StatusPicker({
           autoFocus={status !== 'awarded'}
         />
       )}
+      {shown.value === 'awaiting' && (
+        <DateField name="statusSince" label="Awaiting since" latest={today} />
+      )}
       {next && shown.value === status && (
         <Button
           label={next.label}
@@ -74,7 +81,7 @@ export function StatusPicker({
           onPress={() => onMove(next.status)}
         />
       )}
-      {canUndo(application) && (
+      {canUndo(application) && shown.value === status && (
         <Button
           label="Undo last change"
           look="plain"

@@ -86,13 +86,19 @@ export function useApplicationForm(application: Application): ApplicationForm {
     const undone = toApplicationDraft(
       await dispatch(changeApplication(application.id, undoLastChange)),
     );
-    const before = toApplicationDraft(application);
+    const { status, statusSince, awarded } = undone;
+    const { appliedOn } =
+      undone.appliedOn === application.appliedOn ? form.getValues() : undone;
     // Other edits stay as they are, still unsaved.
-    for (const name of ['status', 'appliedOn', 'awarded'] as const) {
-      if (undone[name] !== before[name]) {
-        form.resetField(name, { defaultValue: undone[name] });
-      }
-    }
+    const edits = {
+      ...form.getValues(),
+      status,
+      statusSince,
+      appliedOn,
+      awarded,
+    };
+    form.reset(undone);
+    form.reset(edits, { keepDefaultValues: true });
   }, NOT_SAVED);
 
   return { form, guard, saveAndClose, moveTo, undo, close };

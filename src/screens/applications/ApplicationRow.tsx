@@ -10,7 +10,7 @@ import type { Entry } from '../../domain/applications/overview';
 import { changeStatus } from '../../domain/applications/status';
 import { formatPence } from '../../domain/money';
 import { useStack } from '../../navigation/useStack';
-import { NATURAL_NEXT } from './naturalNext';
+import { naturalNext } from './naturalNext';
 import { StepLine } from './StepLine';
 import { useApplicationChange } from './useApplicationChange';
 
@@ -26,7 +26,7 @@ export function ApplicationRow({
   const navigation = useStack();
   const { id, name, provider, status, awarded } = application;
   const change = useApplicationChange(id);
-  const next = NATURAL_NEXT[status];
+  const next = naturalNext(application);
   const open = (): void =>
     navigation.navigate('ApplicationEditor', { applicationId: id });
 

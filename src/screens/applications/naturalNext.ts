@@ -1,11 +1,24 @@
-import type { Status } from '../../domain/applications/application';
+import type {
+  Application,
+  Status,
+} from '../../domain/applications/application';
 
-/** The one-tap move from each status that has an obvious one. */
-export const NATURAL_NEXT: Partial<
-  Record<Status, { status: Status; label: string }>
-> = {
+interface Move {
+  status: Status;
+  label: string;
+}
+
+const MOVES: Partial<Record<Status, Move>> = {
   planned: { status: 'applied', label: 'Mark as applied' },
   applied: { status: 'awaiting', label: 'Mark as awaiting' },
   rejected: { status: 'awaiting', label: 'I have appealed' },
   withdrawn: { status: 'planned', label: 'Reopen' },
 };
+
+/** The one-tap move, where there is an obvious one. An automatic award is never applied for. */
+export function naturalNext({
+  status,
+  automatic,
+}: Application): Move | undefined {
+  return automatic && status === 'planned' ? undefined : MOVES[status];
+}

@@ -3,12 +3,14 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Column } from '../../components/Column';
+import { LinkRow } from '../../components/LinkRow';
 import { ListPage } from '../../components/ListPage';
 import { Notice } from '../../components/Notice';
 import { Spotlight } from '../../components/Spotlight';
 import type { Student } from '../../domain/funds/matching';
 import { countOf } from '../../domain/words';
 import { TrackerLink } from '../applications/TrackerLink';
+import { useStack } from '../../navigation/useStack';
 import { FundFilters } from './FundFilters';
 import { MatchCard } from './MatchCard';
 import { UnlistedHardshipCard } from './UnlistedHardshipCard';
@@ -19,11 +21,19 @@ interface Props {
 }
 
 export function MatchList({ student }: Props): ReactElement {
+  const navigation = useStack();
   const { filter, setFilter, results, hasHardshipFund } =
     useFundSearch(student);
   const showsAllNational = filter.scope === 'allNational';
   const offersHardship =
     !hasHardshipFund && !showsAllNational && filter.type !== 'grant';
+  const hardshipCard = offersHardship ? (
+    <UnlistedHardshipCard choice={student.profile} />
+  ) : null;
+  const needsHomeNation =
+    student.profile.homeNation === null &&
+    student.profile.feeStatus === 'home' &&
+    results.some(({ fund }) => fund.homeNations.length > 0);
   const broaden = (): void => setFilter(ALL_NATIONAL);
 
   return (
@@ -37,6 +47,14 @@ export function MatchList({ student }: Props): ReactElement {
         <Column gap="m">
           <Card>
             <TrackerLink />
+            {needsHomeNation && (
+              <LinkRow
+                icon="place"
+                label="Add your home nation"
+                hint="Some of these funds depend on it"
+                onPress={() => navigation.navigate('ProfileEditor')}
+              />
+            )}
           </Card>
           <FundFilters filter={filter} onChange={setFilter} />
           {showsAllNational && (
@@ -48,7 +66,7 @@ export function MatchList({ student }: Props): ReactElement {
               />
             </Notice>
           )}
-          {offersHardship && <UnlistedHardshipCard choice={student.profile} />}
+          {results.length > 0 && hardshipCard}
           {results.length > 0 && (
             <AppText variant="small" tone="muted">
               {countOf(results.length, 'fund')}. "Likely" means that it fits
@@ -58,13 +76,16 @@ export function MatchList({ student }: Props): ReactElement {
         </Column>
       }
       ListEmptyComponent={
-        <Spotlight
-          icon="search-off"
-          title="No funds match"
-          text="None of the funds we know fits your profile and these filters."
-        >
-          <Button label="Show all national funds" onPress={broaden} />
-        </Spotlight>
+        <>
+          <Spotlight
+            icon="search-off"
+            title="No funds match"
+            text="None of the funds we know fits your profile and these filters."
+          >
+            <Button label="Show all national funds" onPress={broaden} />
+          </Spotlight>
+          {hardshipCard}
+        </>
       }
       ListFooterComponent={
         results.length > 0 && !showsAllNational ? (

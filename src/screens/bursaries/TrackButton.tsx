@@ -19,19 +19,40 @@ export function TrackButton({ fund }: Props): ReactElement | null {
   const dispatch = useStoreDispatch();
   const navigation = useStack();
   const isSetUp = useStoreSelector(selectIsSetUp);
-  const status = useStoreSelector(
-    state => selectApplicationFor(state, fund.bursaryId)?.status,
+  const existing = useStoreSelector(state =>
+    selectApplicationFor(state, fund.bursaryId),
   );
-  const track = useTask(async () => {
-    const applicationId = await dispatch(trackFund(fund));
+  const open = (applicationId: string): void =>
     navigation.navigate('ApplicationEditor', { applicationId });
-  }, "We couldn't start tracking that. Please try again.");
+  const track = useTask(
+    () => dispatch(trackFund(fund)).then(open),
+    "We couldn't start tracking that. Please try again.",
+  );
 
   // Emergency also shows before onboarding and over a damaged database, where there is no tracker.
   if (!isSetUp) {
     return null;
   }
-  const label =
-    status && isOpen(status) ? 'Open my application' : 'Track application';
-  return <Button label={label} about={fund.name} onPress={track.run} />;
+  if (!existing) {
+    return (
+      <Button label="Track application" about={fund.name} onPress={track.run} />
+    );
+  }
+  return (
+    <>
+      <Button
+        label="Open my application"
+        about={fund.name}
+        onPress={() => open(existing.id)}
+      />
+      {!isOpen(existing.status) && (
+        <Button
+          label="Apply again"
+          about={fund.name}
+          look="plain"
+          onPress={track.run}
+        />
+      )}
+    </>
+  );
 }

@@ -14,14 +14,13 @@ export function ProfileSetupScreen({
 }: ScreenProps<'ProfileSetup'>): ReactElement {
   const dispatch = useStoreDispatch();
   const profileForm = useProfileForm(startFirstScan);
-  const skip = useTask(
-    startFirstScan,
-    "We couldn't get you started. Please try again.",
-  );
+  const skip = useTask(() => {
+    profileForm.guard.release();
+    return startFirstScan();
+  }, "We couldn't get you started. Please try again.");
 
   async function startFirstScan(): Promise<void> {
     await dispatch(saveSettings({ onboarded: true }));
-    profileForm.guard.release();
     navigation.reset({
       index: 1,
       routes: [{ name: 'Tabs' }, { name: 'Scan' }],

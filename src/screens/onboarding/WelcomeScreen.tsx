@@ -48,7 +48,7 @@ export function WelcomeScreen({
     <Page
       footer={
         <>
-          <Button label="Next" onPress={next} />
+          <Button repeatable label="Next" onPress={next} />
           <HelpNowButton />
         </>
       }

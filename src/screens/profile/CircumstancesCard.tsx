@@ -15,7 +15,8 @@ const EXPLANATIONS: Record<Flag, string> = {
   disabled:
     'This includes long-term illness, mental health conditions and dyslexia.',
   parent: 'You have a child who depends on you.',
-  mature: 'You were 21 or over when you began your first degree.',
+  mature:
+    'You began your course at 21 or over, or 25 or over as a postgraduate.',
 };
 
 export function CircumstancesCard(): ReactElement {

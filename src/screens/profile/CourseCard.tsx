@@ -24,13 +24,18 @@ const HOME_NATIONS = [
 ];
 
 export function CourseCard(): ReactElement {
-  const university = useController<ProfileDraft, 'university'>({
+  const { field: university, fieldState } = useController<
+    ProfileDraft,
+    'university'
+  >({
     name: 'university',
-  }).field;
+    rules: { required: 'Choose your university, or "Other".' },
+  });
   return (
     <Card title="Your course" icon="menu-book">
-      <Labelled label="University">
+      <Labelled label="University" error={fieldState.error?.message}>
         <UniversityPicker
+          invalid={fieldState.invalid}
           value={university.value}
           onChange={university.onChange}
         />

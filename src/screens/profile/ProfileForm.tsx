@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
+import type { ScrollView } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { LeaveDialog } from '../../components/form/LeaveDialog';
@@ -21,9 +22,20 @@ export function ProfileForm({
   saveLabel,
   children,
 }: Props): ReactElement {
+  const scroll = useRef<ScrollView>(null);
+  const { errors, submitCount } = form.formState;
+
+  // The university is the only answer that can be missing, and it is at the top.
+  useEffect(() => {
+    if (errors.university) {
+      scroll.current?.scrollTo({ y: 0, animated: false });
+    }
+  }, [errors.university, submitCount]);
+
   return (
     <FormProvider {...form}>
       <Page
+        scrollRef={scroll}
         footer={
           <>
             <Button label={saveLabel} busy={save.busy} onPress={save.run} />

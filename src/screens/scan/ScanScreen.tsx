@@ -41,7 +41,7 @@ const STEPS = [
   {
     name: 'subscriptions',
     title: 'Any subscriptions?',
-    text: 'Tap the ones you pay for, and check each price.',
+    text: 'Tap yours, and check each price.',
   },
 ] as const;
 
@@ -81,7 +81,9 @@ export function ScanScreen({
   const next = form.handleSubmit(() => goTo(index + 1));
   const finish = useTask(
     form.handleSubmit(async draft => {
-      await dispatch(saveScan(toBudget(draft, prices)));
+      await dispatch(
+        saveScan(toBudget(draft, prices), { completing: addingOtherCosts }),
+      );
       guard.release();
       navigation.popTo('ScanResult');
     }),
@@ -103,9 +105,12 @@ export function ScanScreen({
         scrollRef={scroll}
         footer={
           <Row wrap>
-            {back && <Button label="Back" look="outlined" onPress={back} />}
+            {back && (
+              <Button repeatable label="Back" look="outlined" onPress={back} />
+            )}
             <Button
               grow
+              repeatable={!isLast}
               label={isLast ? 'See my result' : 'Next'}
               busy={finish.busy}
               onPress={isLast ? finish.run : next}

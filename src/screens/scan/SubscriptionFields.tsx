@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
@@ -34,17 +34,20 @@ export function SubscriptionFields({ index, onRemove }: Props): ReactElement {
     name: [`${path}.name`, `${path}.price.text`, `${path}.studentPlan`],
   });
   const suggestions = suggestionsFor(prices, name);
+  const filledIn = useRef(
+    suggestedPriceDraft(priceByName(prices, name), studentPlan).text,
+  );
 
   /** Replaces only a blank price or one that we filled in: the student's own always wins. */
   function suggestPrice(
     service: SubscriptionPrice | undefined,
     onStudentPlan: boolean,
   ): void {
-    const ours = suggestedPriceDraft(priceByName(prices, name), studentPlan);
-    const { text, period } = suggestedPriceDraft(service, onStudentPlan);
-    if (text !== '' && (priceText === '' || priceText === ours.text)) {
+    if (priceText === '' || priceText === filledIn.current) {
+      const { text, period } = suggestedPriceDraft(service, onStudentPlan);
+      filledIn.current = text;
       setValue(`${path}.price.period`, period);
-      setValue(`${path}.price.text`, text, { shouldValidate: true });
+      setValue(`${path}.price.text`, text, { shouldValidate: text !== '' });
     }
   }
 

@@ -1,10 +1,10 @@
 import type { Application } from '../../domain/applications/application';
 import { upsert, type SqlDatabase, type Statement } from './sql';
 
-type ApplicationRow = Omit<Application, 'evidence' | 'history'> & {
-  evidence: string;
-  history: string;
-};
+type ApplicationRow = Omit<
+  Application,
+  'automatic' | 'evidence' | 'history'
+> & { automatic: number; evidence: string; history: string };
 
 export async function readApplications(
   db: SqlDatabase,
@@ -14,6 +14,7 @@ export async function readApplications(
   );
   return rows.map(row => ({
     ...row,
+    automatic: Boolean(row.automatic),
     evidence: JSON.parse(row.evidence),
     history: JSON.parse(row.history),
   }));
@@ -22,6 +23,7 @@ export async function readApplications(
 export function writeApplication(application: Application): Statement[] {
   const row: ApplicationRow = {
     ...application,
+    automatic: Number(application.automatic),
     evidence: JSON.stringify(application.evidence),
     history: JSON.stringify(application.history),
   };

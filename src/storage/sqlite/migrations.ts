@@ -69,6 +69,7 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
       provider TEXT NOT NULL,
       url TEXT,
       fundType TEXT NOT NULL,
+      automatic INTEGER NOT NULL,
       decisionWorkingDays INTEGER,
       status TEXT NOT NULL,
       appliedOn TEXT,
