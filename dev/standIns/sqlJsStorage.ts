@@ -44,12 +44,7 @@ export function asSqlDatabase(db: Database): SqlDatabase {
       return db
         .exec(sql, params)
         .flatMap(({ columns, values }) =>
-          values.map(
-            row =>
-              Object.fromEntries(
-                columns.map((name, index) => [name, row[index]]),
-              ) as Row,
-          ),
+          values.map(cells => toRow(columns, cells) as Row),
         );
     },
     async transaction(statements) {
@@ -63,4 +58,12 @@ export function asSqlDatabase(db: Database): SqlDatabase {
       }
     },
   };
+}
+
+function toRow(columns: string[], cells: unknown[]): Record<string, unknown> {
+  const row: Record<string, unknown> = {};
+  columns.forEach((name, index) => {
+    row[name] = cells[index];
+  });
+  return row;
 }

@@ -30,16 +30,16 @@ export function addWorkingDays(
   date: CalendarDate,
   workingDays: number,
 ): CalendarDate {
-  const startWeekday = dayjs(date).day();
+  const start = dayjs(date);
   let days = 0;
   let counted = 0;
   while (counted < workingDays) {
     days += 1;
-    if (!WEEKEND.includes((startWeekday + days) % 7)) {
+    if (!WEEKEND.includes((start.day() + days) % 7)) {
       counted += 1;
     }
   }
-  return addDays(date, days);
+  return start.add(days, 'day').format(DATE_FORMAT);
 }
 
 export function daysBetween(from: CalendarDate, to: CalendarDate): number {

@@ -17,10 +17,9 @@ export function reminders(
 ): LocalNotification[] {
   return applications
     .flatMap(({ id, status, remindOn }) =>
-      isOpen(status) && remindOn && isStillToCome(remindOn, now)
-        ? [reminder(id, remindOn)]
-        : [],
+      isOpen(status) && remindOn ? [reminder(id, remindOn)] : [],
     )
+    .filter(({ fireAt }) => fireAt > now.getTime())
 
     .sort((a, b) => a.fireAt - b.fireAt)
     .slice(0, MAX_PENDING);
