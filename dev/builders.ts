@@ -1,4 +1,5 @@
 import type { Application } from '../src/domain/applications/application';
+import { universityById } from '../src/domain/catalogue';
 import type { Pence } from '../src/domain/money';
 import type { Profile } from '../src/domain/profile';
 import type { Amount } from '../src/domain/scan/amount';
@@ -66,8 +67,9 @@ export function aScan(
 }
 
 export function aProfile(details: Partial<Profile> = {}): Profile {
-  const university = bundledCatalogue.universities.find(
-    ({ id }) => id === details.universityId,
+  const university = universityById(
+    bundledCatalogue,
+    details.universityId ?? null,
   );
   return {
     id: 'profile',

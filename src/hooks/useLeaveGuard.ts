@@ -17,11 +17,13 @@ export interface LeaveGuard {
   leave: () => void;
   /** Call after saving, so that the next navigation goes through unasked. */
   release: () => void;
+  /** Goes back, unasked. */
+  close: () => void;
 }
 
 const BACK_ACTIONS = ['GO_BACK', 'POP'];
 
-/** Holds a form's screen until the student agrees to lose their edits. Show it with `LeaveDialog`. */
+/** Holds a form's screen until the student agrees to lose their edits. Hand it to `GuardedForm`. */
 export function useLeaveGuard({ unsaved, onBack }: Options): LeaveGuard {
   const navigation = useNavigation();
   const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
@@ -50,6 +52,10 @@ export function useLeaveGuard({ unsaved, onBack }: Options): LeaveGuard {
     },
     release() {
       released.current = true;
+    },
+    close() {
+      released.current = true;
+      navigation.goBack();
     },
   };
 }

@@ -1,3 +1,4 @@
+import { groupBy } from '../group';
 import { formatPounds, sum, type Pence } from '../money';
 import { listOf } from '../words';
 import { monthlyLine, type Budget } from './budget';
@@ -84,16 +85,12 @@ interface Overlap {
 }
 
 function overlaps(subscriptions: Subscription[], prices: Prices): Overlap[] {
-  const byCategory = new Map<string, Subscription[]>();
-  for (const subscription of subscriptions) {
-    const category = priceById(prices, subscription.catalogId)?.category;
-    if (category) {
-      byCategory.set(category, [
-        ...(byCategory.get(category) ?? []),
-        subscription,
-      ]);
-    }
-  }
+  const byCategory = groupBy(
+    subscriptions,
+    each => priceById(prices, each.catalogId)?.category,
+  );
+  // Services that the catalogue does not know have nothing in common.
+  byCategory.delete(undefined);
   return [...byCategory.values()]
     .filter(group => group.length > 1)
     .map(group => group.sort((a, b) => monthlyCost(b) - monthlyCost(a)))

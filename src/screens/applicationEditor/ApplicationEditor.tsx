@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { FormProvider } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { FormPage } from '../../components/form/FormPage';
-import { LeaveDialog } from '../../components/form/LeaveDialog';
+import { GuardedForm } from '../../components/form/GuardedForm';
 import { Intro } from '../../components/Intro';
 import {
   isOpen,
@@ -25,11 +24,11 @@ interface Props {
 }
 
 export function ApplicationEditor({ application }: Props): ReactElement {
-  const { form, guard, saveAndClose, moveTo, undo, close } =
+  const { form, guard, saveAndClose, moveTo, undo } =
     useApplicationForm(application);
   const [deleting, setDeleting] = useState(false);
   return (
-    <FormProvider {...form}>
+    <GuardedForm form={form} guard={guard}>
       <FormPage
         footer={
           <Button
@@ -66,14 +65,13 @@ export function ApplicationEditor({ application }: Props): ReactElement {
           onPress={() => setDeleting(true)}
         />
       </FormPage>
-      <LeaveDialog guard={guard} />
       {deleting && (
         <DeleteApplicationDialog
           application={application}
           onClose={() => setDeleting(false)}
-          onDeleted={close}
+          onDeleted={guard.close}
         />
       )}
-    </FormProvider>
+    </GuardedForm>
   );
 }

@@ -19,7 +19,6 @@ import { undoLastChange } from '../../domain/applications/status';
 import { useLeaveGuard, type LeaveGuard } from '../../hooks/useLeaveGuard';
 import { useStoreDispatch } from '../../hooks/useStore';
 import { useTask, type Task } from '../../hooks/useTask';
-import { useStack } from '../../navigation/useStack';
 
 interface ApplicationForm {
   form: UseFormReturn<ApplicationDraft>;
@@ -28,7 +27,6 @@ interface ApplicationForm {
   /** Saves the form with a new status, and stays on it. */
   moveTo: Task<[Status]>;
   undo: Task<[]>;
-  close: () => void;
 }
 
 const NOT_SAVED =
@@ -43,7 +41,6 @@ const REMINDER_MESSAGES: Record<ReminderObstacle, string> = {
 
 export function useApplicationForm(application: Application): ApplicationForm {
   const dispatch = useStoreDispatch();
-  const navigation = useStack();
   const form = useForm({ defaultValues: toApplicationDraft(application) });
   const guard = useLeaveGuard({ unsaved: form.formState.isDirty });
 
@@ -66,13 +63,8 @@ export function useApplicationForm(application: Application): ApplicationForm {
     }
   }
 
-  function close(): void {
-    guard.release();
-    navigation.goBack();
-  }
-
   const saveAndClose = useTask(
-    form.handleSubmit(draft => save(draft).then(close)),
+    form.handleSubmit(draft => save(draft).then(guard.close)),
     NOT_SAVED,
   );
 
@@ -101,5 +93,5 @@ export function useApplicationForm(application: Application): ApplicationForm {
     form.reset(edits, { keepDefaultValues: true });
   }, NOT_SAVED);
 
-  return { form, guard, saveAndClose, moveTo, undo, close };
+  return { form, guard, saveAndClose, moveTo, undo };
 }

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { FormProvider, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { FormPage } from '../../components/form/FormPage';
-import { LeaveDialog } from '../../components/form/LeaveDialog';
+import { GuardedForm } from '../../components/form/GuardedForm';
 import { trackFund } from '../../context/applicationsSlice';
 import {
   fromOwnFund,
@@ -37,7 +37,7 @@ export function AddFundScreen({
   );
 
   return (
-    <FormProvider {...form}>
+    <GuardedForm form={form} guard={guard}>
       <FormPage
         footer={
           <Button
@@ -49,7 +49,6 @@ export function AddFundScreen({
       >
         <OwnFundFields autoFocus />
       </FormPage>
-      <LeaveDialog guard={guard} />
-    </FormProvider>
+    </GuardedForm>
   );
 }

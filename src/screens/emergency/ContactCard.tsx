@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconLine } from '../../components/IconLine';
 import { LinkButton } from '../../components/LinkButton';
@@ -10,7 +9,7 @@ import type { Contact } from '../../domain/emergency/contacts';
 import { describeDial } from '../../domain/emergency/dialling';
 import { openingStatus } from '../../domain/emergency/openingHours';
 import { ContactTags } from './ContactTags';
-import { Dialler } from './Dialler';
+import { DialButton } from './DialButton';
 
 interface Props {
   contact: Contact;
@@ -46,34 +45,8 @@ export function ContactCard({ contact, ukMinute }: Props): ReactElement {
         <Notice tone="caution" icon="warning-amber" text={publicFundsNote} />
       )}
       <Row wrap>
-        {phone && (
-          <Dialler dial={phone}>
-            {start => (
-              <Button
-                grow
-                label="Call"
-                about={title}
-                icon="call"
-                look={look}
-                onPress={start}
-              />
-            )}
-          </Dialler>
-        )}
-        {text && (
-          <Dialler dial={text}>
-            {start => (
-              <Button
-                grow
-                label="Text"
-                about={title}
-                icon="sms"
-                look={look}
-                onPress={start}
-              />
-            )}
-          </Dialler>
-        )}
+        {phone && <DialButton dial={phone} about={title} look={look} />}
+        {text && <DialButton dial={text} about={title} look={look} />}
         {url !== null && (
           <LinkButton grow label="Website" about={title} url={url} />
         )}

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { FormProvider, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { DateField } from '../../components/form/DateField';
 import { FormPage } from '../../components/form/FormPage';
-import { LeaveDialog } from '../../components/form/LeaveDialog';
+import { GuardedForm } from '../../components/form/GuardedForm';
 import { MoneyField } from '../../components/form/MoneyField';
 import { Intro } from '../../components/Intro';
 import { selectToday } from '../../context/clockSlice';
@@ -23,35 +23,29 @@ import {
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useStoreDispatch, useStoreSelector } from '../../hooks/useStore';
 import { useTask } from '../../hooks/useTask';
-import type { ScreenProps } from '../../navigation/routes';
 
-export function MakeItLastScreen({
-  navigation,
-}: ScreenProps<'MakeItLast'>): ReactElement {
+export function MakeItLastScreen(): ReactElement {
   const dispatch = useStoreDispatch();
   const today = useStoreSelector(selectToday);
   const plan = useStoreSelector(selectSpendingPlan);
   const form = useForm({ defaultValues: toPlanDraft(plan) });
   const guard = useLeaveGuard({ unsaved: form.formState.isDirty });
 
-  function close(): void {
-    guard.release();
-    navigation.goBack();
-  }
-
   const save = useTask(
     form.handleSubmit(draft =>
-      dispatch(saveSpendingPlan(toSpendingPlan(draft, today))).then(close),
+      dispatch(saveSpendingPlan(toSpendingPlan(draft, today))).then(
+        guard.close,
+      ),
     ),
     "We couldn't save that. Your figures are still here, so please try again.",
   );
   const clear = useTask(
-    () => dispatch(clearSpendingPlan()).then(close),
+    () => dispatch(clearSpendingPlan()).then(guard.close),
     "We couldn't clear that. Please try again.",
   );
 
   return (
-    <FormProvider {...form}>
+    <GuardedForm form={form} guard={guard}>
       <FormPage
         footer={
           <Button label="Work it out" busy={save.busy} onPress={save.run} />
@@ -90,7 +84,6 @@ export function MakeItLastScreen({
           />
         )}
       </FormPage>
-      <LeaveDialog guard={guard} />
-    </FormProvider>
+    </GuardedForm>
   );
 }

@@ -1,9 +1,8 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { FormProvider } from 'react-hook-form';
 import type { ScrollView } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { LeaveDialog } from '../../components/form/LeaveDialog';
+import { GuardedForm } from '../../components/form/GuardedForm';
 import { Page } from '../../components/Page';
 import { CircumstancesCard } from './CircumstancesCard';
 import { CourseCard } from './CourseCard';
@@ -33,7 +32,7 @@ export function ProfileForm({
   }, [errors.university, submitCount]);
 
   return (
-    <FormProvider {...form}>
+    <GuardedForm form={form} guard={guard}>
       <Page
         scrollRef={scroll}
         footer={
@@ -49,7 +48,6 @@ export function ProfileForm({
         <CourseCard />
         <CircumstancesCard />
       </Page>
-      <LeaveDialog guard={guard} />
-    </FormProvider>
+    </GuardedForm>
   );
 }

@@ -1,9 +1,9 @@
 import { useCallback, useRef, useState, type ReactElement } from 'react';
-import { FormProvider, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import type { ScrollView } from 'react-native';
 import { Button } from '../../components/Button';
 import { FormPage } from '../../components/form/FormPage';
-import { LeaveDialog } from '../../components/form/LeaveDialog';
+import { GuardedForm } from '../../components/form/GuardedForm';
 import { Intro } from '../../components/Intro';
 import { Row } from '../../components/Row';
 import { StepBar } from '../../components/StepBar';
@@ -100,7 +100,7 @@ export function ScanScreen({
   useAnnouncement(`Step ${index + 1} of ${STEPS.length}. ${step.title}`);
 
   return (
-    <FormProvider {...form}>
+    <GuardedForm form={form} guard={guard}>
       <FormPage
         scrollRef={scroll}
         footer={
@@ -127,7 +127,6 @@ export function ScanScreen({
         )}
         {step.name === 'subscriptions' && <SubscriptionsStep />}
       </FormPage>
-      <LeaveDialog guard={guard} />
-    </FormProvider>
+    </GuardedForm>
   );
 }

@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
@@ -34,8 +34,8 @@ export function SubscriptionFields({ index, onRemove }: Props): ReactElement {
     name: [`${path}.name`, `${path}.price.text`, `${path}.studentPlan`],
   });
   const suggestions = suggestionsFor(prices, name);
-  const filledIn = useRef(
-    suggestedPriceDraft(priceByName(prices, name), studentPlan).text,
+  const [filledIn, setFilledIn] = useState(
+    () => suggestedPriceDraft(priceByName(prices, name), studentPlan).text,
   );
 
   /** Replaces only a blank price or one that we filled in: the student's own always wins. */
@@ -43,9 +43,9 @@ export function SubscriptionFields({ index, onRemove }: Props): ReactElement {
     service: SubscriptionPrice | undefined,
     onStudentPlan: boolean,
   ): void {
-    if (priceText === '' || priceText === filledIn.current) {
+    if (priceText === '' || priceText === filledIn) {
       const { text, period } = suggestedPriceDraft(service, onStudentPlan);
-      filledIn.current = text;
+      setFilledIn(text);
       setValue(`${path}.price.period`, period);
       setValue(`${path}.price.text`, text, { shouldValidate: text !== '' });
     }

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { FormProvider, useForm } from 'react-hook-form';
-import { Keyboard } from 'react-native';
+import { useForm } from 'react-hook-form';
 import { Button } from '../../components/Button';
-import { LeaveDialog } from '../../components/form/LeaveDialog';
+import { GuardedForm } from '../../components/form/GuardedForm';
 import { MoneyField } from '../../components/form/MoneyField';
 import { showToast } from '../../components/showToast';
 import { saveSettings } from '../../context/settingsSlice';
@@ -23,14 +22,13 @@ export function ThresholdForm(): ReactElement {
       const alertThreshold = penceIn(threshold) ?? 0;
       await dispatch(saveSettings({ alertThreshold }));
       form.reset({ threshold: toFieldText(alertThreshold) });
-      Keyboard.dismiss();
       showToast('Threshold saved.', 'success');
     }),
     "We couldn't save that amount. Please try again.",
   );
 
   return (
-    <FormProvider {...form}>
+    <GuardedForm form={form} guard={guard}>
       <MoneyField
         name="threshold"
         label="Low-balance threshold"
@@ -47,7 +45,6 @@ export function ThresholdForm(): ReactElement {
           ) : undefined
         }
       />
-      <LeaveDialog guard={guard} />
-    </FormProvider>
+    </GuardedForm>
   );
 }

@@ -1,3 +1,4 @@
+import { groupBy } from '../../domain/group';
 import type { Period } from '../../domain/scan/amount';
 import type { Leak } from '../../domain/scan/leaks';
 import type { Scan } from '../../domain/scan/scan';
@@ -87,11 +88,7 @@ async function readByScan<Row>(
     `SELECT * FROM ${table} WHERE scanId IN (SELECT id ${NEWEST_SCANS}) ORDER BY scanId, position`,
     [limit],
   );
-  const byScan = new Map<string, Row[]>();
-  for (const row of rows) {
-    byScan.set(row.scanId, [...(byScan.get(row.scanId) ?? []), row]);
-  }
-  return byScan;
+  return groupBy(rows, row => row.scanId);
 }
 
 function toSubscription(row: SubscriptionRow): Subscription {
