@@ -66,6 +66,20 @@ it('counts the wait from an earlier "Awaiting since"', async () => {
   expect(screen.getByText('Time to chase')).toBeOnTheScreen();
 });
 
+it('counts the day to chase from an unsaved "Awaiting since"', async () => {
+  await openEditor({ status: 'awaiting' });
+  await pickDate('Awaiting since', '2026-12-21');
+  await tap('The day to chase');
+  expect(button('Reminder date: 19 Jan 2027')).toBeVisible();
+});
+
+it('asks for an "Awaiting since" that has been cleared', async () => {
+  await openEditor({ status: 'awaiting' });
+  await tap('Clear awaiting since');
+  await tap('Save');
+  expect(screen.getByRole('alert')).toHaveTextContent(/Choose the day/);
+});
+
 it('asks before leaving unsaved edits', async () => {
   await openEditor();
   await type('Notes', 'Ring on Monday');

@@ -31,6 +31,10 @@ export function checkAppliedOn(
   );
 }
 
+export function checkAwaitingSince(date: CalendarDate | null): Verdict {
+  return date !== null || 'Choose the day they had all they need.';
+}
+
 export function checkNotes(typed: string): Verdict {
   return checkLength(typed, MAX_NOTES_LENGTH);
 }

@@ -44,7 +44,7 @@ export function applyDraft(
   today: CalendarDate,
 ): Application {
   const edited = {
-    ...redateLastChange(application, draft.statusSince ?? today),
+    ...redateLastChange(application, draft.statusSince),
     ...(application.bursaryId === null && ownFundDetails(draft)),
     appliedOn: draft.appliedOn,
     deadline: draft.deadline,

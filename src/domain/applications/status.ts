@@ -59,14 +59,18 @@ export function statusSince({ history }: Application): CalendarDate {
   return history[history.length - 1].on;
 }
 
+/** With no new date, the change keeps its own. */
 export function redateLastChange(
   application: Application,
-  on: CalendarDate,
+  on: CalendarDate | null,
 ): Application {
   const [last] = application.history.slice(-1);
   return {
     ...application,
-    history: [...application.history.slice(0, -1), { ...last, on }],
+    history: [
+      ...application.history.slice(0, -1),
+      { ...last, on: on ?? last.on },
+    ],
   };
 }
 

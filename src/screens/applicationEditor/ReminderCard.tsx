@@ -10,6 +10,7 @@ import { useServices } from '../../context/ServicesContext';
 import type { Application } from '../../domain/applications/application';
 import type { ApplicationDraft } from '../../domain/applications/draft';
 import { reminderChoices } from '../../domain/applications/reminderChoices';
+import { redateLastChange } from '../../domain/applications/status';
 import { isStillToCome } from '../../domain/notifications/reminders';
 import { useStoreSelector } from '../../hooks/useStore';
 
@@ -21,10 +22,15 @@ export function ReminderCard({ application }: Props): ReactElement {
   const { clock } = useServices();
   const today = useStoreSelector(selectToday);
   const { control, setValue } = useFormContext<ApplicationDraft>();
-  const [remindOn, deadline, appliedOn] = useWatch({
+  const [remindOn, deadline, appliedOn, statusSince] = useWatch({
     control,
-    name: ['remindOn', 'deadline', 'appliedOn'],
+    name: ['remindOn', 'deadline', 'appliedOn', 'statusSince'],
   });
+  const withTypedDates = {
+    ...redateLastChange(application, statusSince),
+    deadline,
+    appliedOn,
+  };
   const hasPassed = remindOn !== null && !isStillToCome(remindOn, clock.now());
 
   return (
@@ -40,15 +46,13 @@ export function ReminderCard({ application }: Props): ReactElement {
         }
       />
       <ChipRow>
-        {reminderChoices({ ...application, deadline, appliedOn }, today).map(
-          ({ label, date }) => (
-            <Chip
-              key={label}
-              label={label}
-              onPress={() => setValue('remindOn', date, { shouldDirty: true })}
-            />
-          ),
-        )}
+        {reminderChoices(withTypedDates, today).map(({ label, date }) => (
+          <Chip
+            key={label}
+            label={label}
+            onPress={() => setValue('remindOn', date, { shouldDirty: true })}
+          />
+        ))}
       </ChipRow>
       {application.remindOn !== null && !hasPassed && (
         <NotificationProblem what="this reminder" />

@@ -13,7 +13,10 @@ import {
   type Application,
   type Status,
 } from '../../domain/applications/application';
-import { checkAwarded } from '../../domain/applications/checks';
+import {
+  checkAwaitingSince,
+  checkAwarded,
+} from '../../domain/applications/checks';
 import type { ApplicationDraft } from '../../domain/applications/draft';
 import { canUndo, NEXT_STATUSES } from '../../domain/applications/status';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -72,7 +75,12 @@ export function StatusPicker({
         />
       )}
       {shown.value === 'awaiting' && (
-        <DateField name="statusSince" label="Awaiting since" latest={today} />
+        <DateField
+          name="statusSince"
+          label="Awaiting since"
+          latest={today}
+          check={checkAwaitingSince}
+        />
       )}
       {next && shown.value === status && (
         <Button
