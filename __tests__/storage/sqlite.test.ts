@@ -1,6 +1,9 @@
+import initSqlJs from 'sql.js';
 import { aProfile, aScan, monthly } from '../../dev/builders';
 import { seed } from '../../dev/seed';
 import { memoryFile } from '../../dev/standIns/databaseFile';
+import { asSqlDatabase } from '../../dev/standIns/sqlJsStorage';
+import { openRepository } from '../../src/storage/sqlite/openRepository';
 import { EVERYTHING } from '../../test/everything';
 import { runSql, sqlStorage } from '../../test/sqlStorage';
 
@@ -20,6 +23,26 @@ it("deletes a scan's subscriptions and leaks with it", async () => {
       'SELECT scanId FROM subscriptions UNION SELECT scanId FROM leaks',
     ),
   ).toEqual([]);
+});
+
+it('leaves no trace of a deleted note in the file', async () => {
+  // One connection throughout, as on a phone.
+  const db = new (await initSqlJs()).Database();
+  const repository = await openRepository(asSqlDatabase(db));
+  await repository.saveApplication({ ...APPLICATION, notes: 'A private note' });
+  await repository.deleteApplication(APPLICATION.id);
+  expect(Buffer.from(db.export()).includes('A private note')).toBe(false);
+});
+
+it('refuses a file that is damaged where start-up does not read', async () => {
+  const file = memoryFile();
+  await seed(await open(file), EVERYTHING);
+  const [[page]] = await runSql(
+    file,
+    "SELECT rootpage FROM sqlite_schema WHERE type = 'index' AND tbl_name = 'applications'",
+  );
+  file.write(file.read().fill(0, (page - 1) * 4_096, page * 4_096));
+  await expect(open(file)).rejects.toThrow(/damaged|malformed/);
 });
 
 it('leaves the file as it was when a migration fails', async () => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { aScan } from '../../../dev/builders';
 import { memoryStorage } from '../../../test/memoryStorage';
@@ -122,8 +122,11 @@ it('saves once on a double tap', async () => {
   const app = await startFirstScan();
   await skipSteps(3);
   const finish = button('See my result');
-  fireEvent.press(finish);
-  fireEvent.press(finish);
+  // In one frame, before the button can be drawn as busy.
+  act(() => {
+    fireEvent.press(finish);
+    fireEvent.press(finish);
+  });
   await settle();
   expect((await app.stored()).scans).toHaveLength(1);
 });

@@ -60,6 +60,14 @@ it('deletes exported files and notifications along with the data', async () => {
   expect(phone.state()).toMatchObject({ pending: [], sharedFiles: [] });
 });
 
+it('has the phone remove delivered notifications too', async () => {
+  const { phone } = await openSettings();
+  const cancelAll = jest.spyOn(phone.services.notifier, 'cancelAll');
+  await tap(/Delete all data/);
+  await tap('Delete everything');
+  expect(cancelAll).toHaveBeenCalled();
+});
+
 it('deletes nothing when the confirmation is cancelled', async () => {
   const app = await openSettings();
   const before = await app.stored();
